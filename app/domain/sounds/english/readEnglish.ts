@@ -1,0 +1,119 @@
+import type { Language } from '@contract/sounds';
+import { withoutAccents } from '../letters';
+import { isVowel, joinPhones, splitPhones } from '../phones';
+import type { Readings } from '../phones';
+import { isStarterWord } from '../vocabulary';
+import { toAmerican } from './american';
+import { toBritish } from './british';
+import { britishWords } from './britishWords';
+import { lookUp } from './dictionary';
+import { guessEnglish } from './guess';
+
+const inAccent = (language: Language, word: string, symbols: string[]): string[] =>
+  language === 'en-GB' ? toBritish(word, symbols) : toAmerican(symbols);
+
+const AMERICAN_SPELLINGS: [RegExp, string][] = [
+  [/our/, 'or'],
+  [/([bt])re(s?)$/, '$1er$2'],
+  [/([iy])s(e[sd]?|ing|ation)$/, '$1z$2'],
+  [/ll(ed|ing|er)/, 'l$1'],
+  [/ence$/, 'ense'],
+  [/[ao]e(?=..)/, 'e'],
+];
+
+const VOICELESS = new Set(['p', 't', 'k', 'f', 'θ', 's', 'ʃ', 'tʃ']);
+const HISSING = new Set(['s', 'z', 'ʃ', 'ʒ', 'tʃ', 'dʒ']);
+const pluralEnding = (last: string): string[] => (HISSING.has(last) ? ['ɪ', 'z'] : [VOICELESS.has(last) ? 's' : 'z']);
+const pastEnding = (last: string): string[] =>
+  last === 't' || last === 'd' ? ['ɪ', 'd'] : [VOICELESS.has(last) ? 't' : 'd'];
+
+function listed(language: Language, word: string): string[][] {
+  if (language === 'en-GB') {
+    const own = britishWords().get(word);
+    if (own) return own.split(',').map(splitPhones);
+    const singular = word.endsWith('s')
+      ? (britishWords().get(word.slice(0, -1)) ?? britishWords().get(word.replace(/oes$/, 'o')))
+      : undefined;
+    if (singular)
+      return singular
+        .split(',')
+        .map(splitPhones)
+        .map((phones) => [...phones, ...pluralEnding(phones.at(-1) ?? '')]);
+  }
+  const variants = lookUp(word).map((symbols) => inAccent(language, word, symbols));
+  if (variants.length < 2) return variants;
+  return [...new Map(variants.map((phones) => [phones.join(), phones])).values()];
+}
+
+type Ending = [spelling: RegExp, phones: (last: string, language: Language) => string[]];
+const ENDINGS: Ending[] = [
+  [/'s$|(?<!s)s$/, pluralEnding],
+  [/(?<=[sxzhoi])es$/, pluralEnding],
+  [/ed$/, pastEnding],
+  [/ing$/, () => ['ɪ', 'ŋ']],
+  [/er$/, (_, language) => (language === 'en-GB' ? ['ə'] : ['ə', 'r'])],
+  [/(y|ie)$/, () => ['i']],
+  [/ies$/, () => ['i', 'z']],
+  [/ful$/, () => ['f', 'ə', 'l']],
+];
+
+/** The words that a stem can stand for once an ending is taken off: "hopp", "bak", "puppi". */
+function stemSpellings(stem: string, ending: string): string[] {
+  if (/^['sf]/.test(ending)) return [stem];
+  if (/([^aeiou])\1$/.test(stem)) return [stem, stem.slice(0, -1)];
+  if (stem.endsWith('i')) return [stem.replace(/i$/, 'y'), stem];
+  return /[^aeiou][aeiou][^aeiouwxy]$/.test(stem) ? [`${stem}e`, stem] : [stem, `${stem}e`];
+}
+
+function withEnding(language: Language, word: string): Readings | undefined {
+  for (const [spelling, endingPhones] of ENDINGS) {
+    const match = spelling.exec(word);
+    if (!match || (match.index < 3 && match[0] !== "'s")) continue;
+    for (const stem of stemSpellings(word.slice(0, match.index), match[0])) {
+      const plural = endingPhones === pluralEnding;
+      const variants = listed(language, stem);
+      // The dictionary is full of surnames, which would lend their certainty to nonsense words.
+      const base = variants.length
+        ? { variants, guessed: !plural && !isStarterWord('en', stem) }
+        : plural && compound(language, stem);
+      if (!base) continue;
+      const add = (phones: string[]): string[] => {
+        const last = phones.at(-1) ?? '';
+        const ending = endingPhones(last, language);
+        const linkingR = /re?$/.test(stem) && isVowel(last) && isVowel(ending[0]) ? ['r'] : [];
+        return [...phones, ...linkingR, ...ending];
+      };
+      return { variants: base.variants.map(add), guessed: base.guessed };
+    }
+  }
+  return undefined;
+}
+
+function compound(language: Language, word: string): Readings | undefined {
+  let unsure: Readings | undefined;
+  for (let cut = word.length - 3; cut >= 3; cut--) {
+    const parts = [word.slice(0, cut), word.slice(cut)];
+    const familiar = parts.filter((part) => isStarterWord('en', part));
+    if (!familiar.length || parts.some((part) => part.length < 4 && !familiar.includes(part))) continue;
+    const [first, second] = parts.map((part) => listed(language, part)[0]);
+    if (!first || !second) continue;
+    const readings = { variants: [joinPhones(first, second)], guessed: familiar.length < 2 };
+    if (!readings.guessed) return readings;
+    unsure ??= readings;
+  }
+  return unsure;
+}
+
+/** One lower-case word: from the dictionary, else built from words that are in it, else guessed from its letters. */
+export function readEnglish(language: Language, written: string): Readings {
+  const word = withoutAccents(written);
+  if (!/[a-z]/.test(word)) return { variants: [[]], guessed: true };
+  let variants = listed(language, word);
+  for (const [british, american] of AMERICAN_SPELLINGS) {
+    if (!variants.length && word.length > 4 && british.test(word))
+      variants = listed(language, word.replace(british, american));
+  }
+  if (variants.length) return { variants, guessed: false };
+  const built = withEnding(language, word) ?? compound(language, word);
+  return built ?? { variants: [inAccent(language, word, guessEnglish(word))], guessed: true };
+}

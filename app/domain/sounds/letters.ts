@@ -1,0 +1,3 @@
+/** "café" as "cafe". */
+export const withoutAccents = (text: string): string =>
+  /[^ -~]/.test(text) ? text.normalize('NFD').replace(/[\u0300-\u036F]/g, '') : text;

@@ -1,0 +1,20 @@
+// Model-written, in ARPAbet.
+
+/** Put first: the word that a small child means, a mistake put right, or a word that the dictionary lacks. */
+export const PREFERRED = `
+  bow B OW1, wind W IH1 N D, read R IY1 D, tear T IH1 R, live L IH1 V, lead L IY1 D, close K L OW1 Z, use Y UW1 Z,
+  dove D AH1 V, wound W UW1 N D, present P R EH1 Z AH0 N T, desert D EH1 Z ER0 T, minute M IH1 N AH0 T,
+  record R EH1 K ER0 D, excuse IH0 K S K Y UW1 Z, polish P AA1 L IH0 SH, nice N AY1 S, job JH AA1 B, our AW1 ER0,
+  reading R IY1 D IH0 NG, tears T IH1 R Z, bows B OW1 Z, with W IH1 TH, herb ER1 B, herbs ER1 B Z, us AH1 S,
+  orange AO1 R IH0 N JH, mama M AA1 M AH0, nana N AE1 N AH0, dada D AE1 D AH0, vase V EY1 S, route R UW1 T
+`;
+
+/** The dictionary's own pronunciations of these are wrong or missing, and are not offered. */
+export const REPLACED = `
+  baa B AA1, shh SH, sh SH, mmm M, brr B ER1, grr G ER1, achoo AH0 CH UW1, choo CH UW1, moo M UW1, oink OY1 NG K,
+  vroom V R UW1 M, woof W UH1 F, boing B OY1 NG, uh AH1, yuck Y AH1 K, peekaboo P IY1 K AH0 B UW1,
+  nappy N AE1 P IY0, pyjamas P AH0 JH AA1 M AH0 Z, aeroplane EH1 R AH0 P L EY1 N, yoghurt Y OW1 G ER0 T,
+  ladybird L EY1 D IY0 B ER1 D, welly W EH1 L IY0, wellies W EH1 L IY0 Z, pushchair P UH1 SH CH EH1 R,
+  courgette K AO0 R ZH EH1 T, aubergine OW1 B ER0 ZH IY1 N, lolly L AA1 L IY0, telly T EH1 L IY0, tyre T AY1 ER0,
+  conker K AA1 NG K ER0, duvet D UW0 V EY1, hoover HH UW1 V ER0, kerb K ER1 B, plait P L AE1 T, maths M AE1 TH S
+`;
