@@ -8,6 +8,12 @@ export type { SoundGroup, SoundInfo } from './catalogue';
 export { isVowel, phoneKeys, standardPhone, transcribe } from './phones';
 export type { PhoneKey } from './phones';
 /** `findSound(shapeOf(phones), sound, position)`: the indices at which a word has a target; empty if it has not. */
-export { findSound, shapeOf } from './places';
+export { findSound, shapeOf, standsAlone, syllableCount } from './places';
+export type { Shape } from './places';
 /** `defaultLanguage(deviceLocaleTags)`, and each language's name for a picker. */
 export { defaultLanguage, LANGUAGE_NAMES } from './language';
+/** The starter vocabulary, and the helpers that tell when two spellings are forms of one word. */
+export { starterWord, starterWords } from './vocabulary';
+export { withoutAccents } from './letters';
+export { withoutArticle } from './pronounce';
+export { wordStems } from './stems';

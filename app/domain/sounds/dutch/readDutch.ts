@@ -5,6 +5,7 @@ import { once } from '../table';
 import { starterWord, starterWords } from '../vocabulary';
 import { dutchExceptions } from './exceptions';
 import { applyDutchRules } from './rules';
+import { dutchStems, splitDiminutive } from './stems';
 
 const knownStems = once(
   () =>
@@ -15,22 +16,11 @@ const ONSET = '(?:[bcdfgkptvw]r|[bfgkpv]l|[dtkz]w|kn|s(?:ch|[pt])r?|spl|s[lmnj]|
 /** A last syllable that carries no stress, and so cannot be a word's stem: be-ker, hams-ter, lo-pen. */
 const WEAK_SYLLABLE = /^[^aeiouy]*(e[lmnr]?|e[lnr]en|ig|ing)(s|e|t|d|en|je|tje)?$/;
 const PREFIX = new RegExp(`^(?:be|ge|ver)(?=${ONSET}[aeiouy])|^(?:be|ge)(?=[aoëï])|^ver(?=[aeiou])`);
-const DIMINUTIVE =
-  /^(.*[aeiouyé].*?)((?<=ng|ll|mm|nn|rr|[bgp]{2})etje|(?<=m)pje|(?<=[aeiouyélnrw]|ij|')tje|(?<=[bcdfghkpt])je)(s?)$/;
 
-/** The words that an inflected form may come from: "ballen" from "bal", "bomen" from "boom", "huizen" from "huis". */
-function stemsOf(word: string): string[] {
-  const stem = word.replace(/(en|e|'?s|t)$/, '');
-  const closed = stem.replace(/z$/, 's').replace(/v$/, 'f');
-  const doubled = closed.replace(
-    /([^aeiou][aeou])([^aeiou])$/,
-    (_, start: string, end: string) => start + start.charAt(1) + end,
-  );
-  return [word, stem, stem.replace(/(.)\1$/, '$1'), closed, doubled, `${word}en`];
+function isKnown(word: string): boolean {
+  const known = knownStems();
+  return known.has(word) || dutchStems(word).some((stem) => known.has(stem));
 }
-
-const isKnown = (word: string): boolean =>
-  knownStems().has(word) || stemsOf(word).some((stem) => knownStems().has(stem));
 
 /** Splits off the longest known last part. With a known first part too, the word is no guess. */
 function compoundParts(word: string): string[] {
@@ -60,13 +50,20 @@ const extend = ({ variants, guessed }: Readings, ending: string[]): Readings => 
 });
 
 function diminutive(word: string): Readings | undefined {
-  const [, written, ending = '', plural] = DIMINUTIVE.exec(word) ?? [];
-  if (!written) return undefined;
-  // "autootje" doubles the vowel of "auto", "balletje" the consonant of "bal", and "pootje" is "poot" with -je.
-  const stem = written.replace(/'$/, '');
-  const candidates = [ending === 'tje' ? `${stem}t` : stem, stem, stem.replace(/(.)\1$/, '$1')];
-  const base = readDutch(candidates.find((candidate) => knownStems().has(candidate)) ?? stem);
-  return extend(base, [...`${ending.replace(/e/g, 'ə')}${plural}`]);
+  const small = splitDiminutive(word);
+  if (!small) return undefined;
+  const base = readDutch(small.stems.find((stem) => knownStems().has(stem)) ?? small.stems[0] ?? '');
+  const { variants, guessed } = extend(base, [...small.ending.replace(/e/g, 'ə')]);
+  // The /s/ of "huis" and the /j/ of "-je" melt into one sound.
+  return {
+    variants: variants.map((phones) =>
+      phones
+        .join(' ')
+        .replace(/[sʃ] j (?=ə( s)?$)/, 'ʃ ')
+        .split(' '),
+    ),
+    guessed,
+  };
 }
 
 function readParts(parts: string[]): Readings {
@@ -92,13 +89,13 @@ export function readDutch(written: string): Readings {
   if (listed) return { variants: listed, guessed: false };
   const starter = starterWord('nl', word);
   if (starter && starter.parts.length > 1) return readParts(starter.parts);
-  if (starter && !word.endsWith('je')) return { variants: [byRules(word)], guessed: false };
+  if (starter) return { variants: [byRules(word)], guessed: false };
 
   const singular = word.replace(/'?s$/, '');
   if (singular !== word && (word.endsWith("'s") || dutchExceptions().has(singular)))
     return extend(readDutch(singular), ['s']);
   const small = diminutive(word);
-  if (small) return { ...small, guessed: small.guessed && !starter };
-  const parts = starter ? [word] : compoundParts(word);
+  if (small) return small;
+  const parts = compoundParts(word);
   return parts.length > 1 ? readParts(parts) : { variants: [byRules(word)], guessed: !isKnown(word) };
 }

@@ -8,6 +8,7 @@ import { toBritish } from './british';
 import { britishWords } from './britishWords';
 import { lookUp } from './dictionary';
 import { guessEnglish } from './guess';
+import { stemSpellings } from './stems';
 
 const inAccent = (language: Language, word: string, symbols: string[]): string[] =>
   language === 'en-GB' ? toBritish(word, symbols) : toAmerican(symbols);
@@ -56,14 +57,6 @@ const ENDINGS: Ending[] = [
   [/ies$/, () => ['i', 'z']],
   [/ful$/, () => ['f', 'ə', 'l']],
 ];
-
-/** The words that a stem can stand for once an ending is taken off: "hopp", "bak", "puppi". */
-function stemSpellings(stem: string, ending: string): string[] {
-  if (/^['sf]/.test(ending)) return [stem];
-  if (/([^aeiou])\1$/.test(stem)) return [stem, stem.slice(0, -1)];
-  if (stem.endsWith('i')) return [stem.replace(/i$/, 'y'), stem];
-  return /[^aeiou][aeiou][^aeiouwxy]$/.test(stem) ? [`${stem}e`, stem] : [stem, `${stem}e`];
-}
 
 function withEnding(language: Language, word: string): Readings | undefined {
   for (const [spelling, endingPhones] of ENDINGS) {
