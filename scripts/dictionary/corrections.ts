@@ -16,5 +16,11 @@ export const REPLACED = `
   nappy N AE1 P IY0, pyjamas P AH0 JH AA1 M AH0 Z, aeroplane EH1 R AH0 P L EY1 N, yoghurt Y OW1 G ER0 T,
   ladybird L EY1 D IY0 B ER1 D, welly W EH1 L IY0, wellies W EH1 L IY0 Z, pushchair P UH1 SH CH EH1 R,
   courgette K AO0 R ZH EH1 T, aubergine OW1 B ER0 ZH IY1 N, lolly L AA1 L IY0, telly T EH1 L IY0, tyre T AY1 ER0,
-  conker K AA1 NG K ER0, duvet D UW0 V EY1, hoover HH UW1 V ER0, kerb K ER1 B, plait P L AE1 T, maths M AE1 TH S
+  conker K AA1 NG K ER0, duvet D UW0 V EY1, hoover HH UW1 V ER0, kerb K ER1 B, plait P L AE1 T, maths M AE1 TH S,
+  toucan T UW1 K AE1 N, squish S K W IH1 SH, sandpit S AE1 N D P IH1 T, zookeeper Z UW1 K IY1 P ER0, budgie B AH1 JH IY0,
+  tissue T IH1 SH UW0, thirty TH ER1 T IY0, umbrella AH1 M B R EH1 L AH0, cucumber K Y UW1 K AH1 M B ER0,
+  spring S P R IH1 NG, piano P IY0 AE1 N OW0, good G UH1 D, color K AH1 L ER0, robot R OW1 B AA1 T, usual Y UW1 ZH UW0 AH0 L,
+  doorknob D AO1 R N AA1 B, walnut W AO1 L N AH1 T, hamburger HH AE1 M B ER1 G ER0, penguin P EH1 NG G W IH0 N,
+  tricycle T R AY1 S IH0 K AH0 L, raccoon R AH0 K UW1 N, playground P L EY1 G R AW1 N D, engine EH1 N JH IH0 N,
+  biscuit B IH1 S K IH0 T, pretzel P R EH1 T S AH0 L, spinach S P IH1 N IH0 CH, huge HH Y UW1 JH
 `;

@@ -18,7 +18,11 @@ const rows = (text: string): [word: string, sounds: string][] =>
 function regular(word: string, sounds: string): string {
   const plain = sounds.replace(/ #.*/, '').replace(/^HH W/, 'W');
   const weakEnding = /(y|ie|ies)$/.test(word) ? plain.replace(/IY2( Z)?$/, 'IY0$1') : plain;
-  return weakEnding
+  // The dictionary weakens the last vowel of "toothbrush" and "peanut".
+  const fullEnding = /...(brush|nut|cup|bug|truck|tub)s?$/.test(word)
+    ? weakEnding.replace(/AH0(?=\D*$)/, 'AH1')
+    : weakEnding;
+  return fullEnding
     .replace(/2/g, '1')
     .replace(/\b(\w+) \1\b/g, (both, symbol: string) => (/\d/.test(symbol) ? both : symbol));
 }

@@ -1,56 +1,75 @@
-import { standsAlone, syllableCount } from '@/domain/sounds';
+import { findSound, isClusterFamily, shapeOf, standsAlone } from '@/domain/sounds';
 import type { Language, Target } from '@contract/sounds';
-import { isFamily } from './targets';
 import type { BankWord } from './wordBank';
 
 /** At or above this, the word has the target but shows it badly. */
 export const POOR_EXAMPLE = 20;
 
-const BY_GRADE = [0, 0, 1.5, 3.5, 10];
+const BY_GRADE = [0, 0, 2, 4.5, 11];
 // A therapist chose it, but nothing says that a small child knows it.
-const UNGRADED = 4;
+const UNGRADED = 5;
 
-/** The /s/ of "cats" or "auto's" is grammar: a child may leave it out for reasons that are not about speech. */
+/** The /s/ of "cats" or "auto's" is grammar, which a child may leave out for reasons that are not about speech. */
 function endsInGrammar(language: Language, { key, grade }: BankWord): boolean {
-  if (language === 'nl') return grade === null && /('s|e[lmnr]?s)$/.test(key) && /[aeiouy].*[aeiouy']/.test(key);
-  return /[^siua]s$/.test(key) || (/(is|as)$/.test(key) && grade === null && key.length > 4);
+  if (language === 'nl') return key === 'chips' || (grade === null && /[aeiouy]('|[^aeiouy]+e[lmnr]?)s$/.test(key));
+  return /[^siua]s$/.test(key) || key === 'pajamas' || key === 'pyjamas';
 }
 
-/** Sounds that are in the transcription but that a child would hardly hear as the target. */
-function isBlurred(language: Language, word: BankWord, sound: string, at: number): boolean {
-  const { phones, key } = word;
-  if (language === 'nl')
-    return (
-      (sound === 'ʋ' && phones[at - 1] === 'ɑu') || (sound === 'j' && phones[at - 1] === 'i' && !key.includes('j'))
-    );
-  // Americans tap the /t/ of "butter".
-  const weakNext = /^[əɪi]$/.test(phones[at + 1] ?? '') && word.pattern.lastIndexOf('V') === at + 1;
-  return language === 'en-US' && sound === 't' && at > 0 && weakNext;
+/** What a consonant loses by being in the transcription but hardly heard as itself. */
+function blur(language: Language, { phones, pattern, key }: BankWord, at: number): number {
+  const phone = phones[at];
+  if (language === 'nl') {
+    const onlyAGlide = phone === 'ʋ' ? phones[at - 1] === 'ɑu' : phones[at - 1] === 'i' && !key.includes('j');
+    return onlyAGlide ? 12 : 0;
+  }
+  // Americans tap the /t/ of "butter" and "potty".
+  return language === 'en-US' && at > 0 && pattern.lastIndexOf('V') === at + 1 && /^[əɪi]$/.test(phones[at + 1] ?? '')
+    ? 6
+    : 0;
 }
 
-/** How hard a word is as a small child's example of a target: 0 is a familiar, short word with the target beside a vowel. */
+function clusterCost(
+  language: Language,
+  { phones, pattern }: BankWord,
+  family: string,
+  marked: readonly number[],
+): number {
+  const [first = 0, second = 0] = marked;
+  const length = marked.length > 2 ? 4 : 0;
+  if (first === 0) return length;
+  // The /r/ of "horse" and "girl" is heard as part of the vowel.
+  if (language === 'en-US' && phones[first] === 'r' && family !== 'r-clusters') return POOR_EXAMPLE;
+  const sAndStop = phones[first] === 's' && /^[ptk]$/.test(phones[second] ?? '');
+  // Inside a word, /s/ before anything but a stop mostly ends one part of a compound: "bracelet", "fietspad".
+  if (pattern.includes('V', second)) return phones[first] === 's' && !sAndStop ? 8 : 0;
+  return length + (family === 's-clusters' && !sAndStop ? 4 : 0);
+}
+
+/** How hard a word is as a small child's example of a target. Familiar, short words with the target beside a vowel score lowest. */
 export function difficultyFor(
   language: Language,
   { sound, position }: Target,
-): (word: BankWord, marked: number[]) => number {
-  const family = isFamily(sound);
+): (word: BankWord, marked: readonly number[]) => number {
+  const family = isClusterFamily(sound);
   const fewestSyllables = position === 'medial' ? 2 : 1;
-  const canBeEnding = sound === 's' || sound === 'z' || sound === 's-clusters';
+  const canBeEnding = family || sound === 's' || sound === 'z';
   const canBlur = language === 'nl' ? sound === 'ʋ' || sound === 'j' : sound === 't';
 
   return (word, marked) => {
-    const { pattern, grade } = word;
+    const { pattern, grade, key, alternatives } = word;
     let cost = (grade === null ? UNGRADED : (BY_GRADE[grade] ?? 0)) + 0.5 * pattern.length;
-    cost += 2 * Math.abs(syllableCount(word) - fewestSyllables);
-    if (word.key.includes(' ')) cost += 1;
+    cost += 1.5 * Math.abs(word.syllables - fewestSyllables) + (key.includes(' ') ? 4 : 0);
     const first = marked[0];
     if (first === undefined) return cost;
 
-    if (family) cost += marked.length > 2 ? 2 : 0;
-    else if (pattern.includes('CC')) cost += marked.some((at) => standsAlone(word, at)) ? 1 : POOR_EXAMPLE;
+    if (family) cost += clusterCost(language, word, sound, marked);
+    else if (pattern.includes('CC'))
+      cost += standsAlone(word, first) || marked.some((at) => standsAlone(word, at)) ? 1 : POOR_EXAMPLE;
     if (canBeEnding && marked[family ? marked.length - 1 : 0] === pattern.length - 1 && endsInGrammar(language, word))
       cost += POOR_EXAMPLE;
-    if (canBlur && isBlurred(language, word, sound, first)) cost += 6;
+    if (canBlur) cost += blur(language, word, first);
+    if (alternatives.length)
+      cost += alternatives.every((phones) => findSound(shapeOf(phones), sound, position).length) ? 1 : 12;
     return cost;
   };
 }

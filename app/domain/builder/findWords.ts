@@ -1,4 +1,4 @@
-import { standsAlone, syllableCount, withoutAccents } from '@/domain/sounds';
+import { standsAlone, withoutAccents } from '@/domain/sounds';
 import type { Target } from '@contract/sounds';
 import { wordKey } from '@contract/text';
 import { difficultyFor } from './difficulty';
@@ -28,7 +28,7 @@ export interface WordQuery {
 export interface FoundWord {
   word: BankWord;
   /** The indices in `word.phones` to mark as the target. */
-  marked: number[];
+  marked: readonly number[];
   /** Lower is a better example. */
   difficulty: number;
 }
@@ -58,7 +58,7 @@ export function findWords(bank: WordBank, { target, filters = NO_FILTERS, search
   let found = withTarget(bank, target);
   if (recordedOnly) found = found.filter(({ word }) => word.recorded);
   if (syllables.length)
-    found = found.filter(({ word }) => syllables.includes(Math.min(syllableCount(word), MOST_SYLLABLES)));
+    found = found.filter(({ word }) => syllables.includes(Math.min(word.syllables, MOST_SYLLABLES)));
   if (neighbours !== 'any') {
     const alone = neighbours === 'alone';
     found = found.filter(({ word, marked }) => !marked.length || marked.some((at) => standsAlone(word, at) === alone));

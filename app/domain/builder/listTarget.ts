@@ -1,7 +1,7 @@
-import { transcribe } from '@/domain/sounds';
+import { isClusterFamily, transcribe } from '@/domain/sounds';
 import { ownSoundName, POSITIONS } from '@contract/sounds';
 import type { Target } from '@contract/sounds';
-import { countSounds, isFamily, markTarget, WHERE } from './targets';
+import { countSounds, markTarget, WHERE } from './targets';
 import type { BankWord } from './wordBank';
 
 const ENOUGH_IN_ONE_POSITION = 0.6;
@@ -19,7 +19,7 @@ export function inferTarget(words: readonly BankWord[]): Target | null {
       if (count < 2 || count < judged.length * (loose ? ENOUGH_ANYWHERE : ENOUGH_IN_ONE_POSITION)) continue;
       // A stray word or two should be pointed out, not explained away by a looser target.
       const allowance = loose ? Math.max(1.5, judged.length / 4) : 0;
-      const tieBreak = (own ? 0.4 : 0) + (isFamily(sound) ? 0.2 : 0) + (position === 'medial' ? -0.1 : 0);
+      const tieBreak = (own ? 0.4 : 0) + (isClusterFamily(sound) ? 0.2 : 0) + (position === 'medial' ? -0.1 : 0);
       const weight = count - allowance + tieBreak;
       if (!best || weight > best.weight) best = { target: { sound, position }, weight };
     }
@@ -36,7 +36,7 @@ export function whyNotTarget(word: BankWord, target: Target): string | null {
   if (tag !== null) return `${text} is not tagged “${tag}”`;
   if (!phones.length) return null;
 
-  const family = isFamily(sound);
+  const family = isClusterFamily(sound);
   if (position === 'initial' || position === 'final') {
     const consonants = (position === 'initial' ? /^C*/ : /C*$/).exec(pattern)?.[0].length ?? 0;
     const shown = family ? Math.max(consonants, 1) : 1;

@@ -1,4 +1,4 @@
-import { findSound, soundInfo, transcribe } from '@/domain/sounds';
+import { findSound, isClusterFamily, soundInfo, transcribe } from '@/domain/sounds';
 import { CLUSTER_FAMILIES, ownSound, ownSoundName } from '@contract/sounds';
 import type { Language, Position, Target } from '@contract/sounds';
 import { MAX_TITLE_LENGTH } from '@contract/text';
@@ -6,7 +6,7 @@ import { remember } from './remember';
 import type { BankWord, WordBank } from './wordBank';
 
 /** The indices of the phones to mark, or null if the word lacks the target. A tag marks no phone. */
-export function markTarget(word: BankWord, { sound, position }: Target): number[] | null {
+export function markTarget(word: BankWord, { sound, position }: Target): readonly number[] | null {
   const tag = ownSoundName(sound);
   if (tag !== null) return word.ownSounds.includes(tag) ? [] : null;
   const marked = findSound(word, sound, position);
@@ -54,11 +54,9 @@ export const WHERE: Record<Position, string> = {
   any: 'anywhere',
 };
 
-export const isFamily = (sound: string): boolean => CLUSTER_FAMILIES.some((family) => family === sound);
-
 /** "/k/ at the start", "s-clusters anywhere", or the name of an own sound. */
 export const describeTarget = ({ sound, position }: Target): string =>
-  ownSoundName(sound) ?? `${isFamily(sound) ? sound : transcribe([sound])} ${WHERE[position]}`;
+  ownSoundName(sound) ?? `${isClusterFamily(sound) ? sound : transcribe([sound])} ${WHERE[position]}`;
 
 /** Families read the title, so it names the sound in letters where its IPA symbol would puzzle them. */
 function titleOf(language: Language, target: Target): string {

@@ -10,6 +10,8 @@ export interface BankWord extends Shape {
   /** `wordKey(text)`. */
   key: string;
   text: string;
+  /** Other ways to say it, as long as no stored pronunciation has settled the matter. */
+  alternatives: readonly string[][];
   soundsFrom: SoundsFrom;
   ownSounds: readonly string[];
   /** Null for a word that is not in the therapist's library. */
@@ -26,21 +28,23 @@ export interface WordBank {
   byKey: ReadonlyMap<string, BankWord>;
 }
 
-const NO_SOUNDS: readonly string[] = [];
+const NONE: readonly never[] = [];
 
 function bankWord(language: Language, text: string, key: string, libraryWord: LibraryWord | null): BankWord {
   // A word that was added in the other English accent is read again in this one, unless the therapist set its sounds.
   const stored =
     libraryWord && (libraryWord.soundsFrom === 'therapist' || libraryWord.language === language) ? libraryWord : null;
   const read = stored ? null : pronounce(language, key);
-  const { phones, pattern } = shapeOf(stored?.sounds ?? read?.phones ?? NO_SOUNDS);
+  const { phones, pattern, syllables } = shapeOf(stored?.sounds ?? read?.phones ?? NONE);
   return {
     key,
     text,
     phones,
     pattern,
+    syllables,
+    alternatives: read?.alternatives ?? NONE,
     soundsFrom: stored?.soundsFrom ?? (read?.guessed ? 'guess' : 'dictionary'),
-    ownSounds: libraryWord?.ownSounds ?? NO_SOUNDS,
+    ownSounds: libraryWord?.ownSounds ?? NONE,
     libraryWord,
     recorded: !!libraryWord?.audioFileId,
     grade: starterWord(spokenLanguage(language), key)?.grade ?? null,

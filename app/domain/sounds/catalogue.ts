@@ -1,4 +1,4 @@
-import { ownSound, ownSoundName, spokenLanguage } from '@contract/sounds';
+import { CLUSTER_FAMILIES, ownSound, ownSoundName, spokenLanguage } from '@contract/sounds';
 import type { ClusterFamily, Language, Position, SpokenLanguage } from '@contract/sounds';
 
 export const SOUND_GROUPS = [
@@ -116,8 +116,8 @@ export const CLUSTER_CONSONANT: Record<ClusterFamily, string> = {
   'l-clusters': 'l',
   'r-clusters': 'r',
 };
-export const isClusterFamily = (sound: string): sound is ClusterFamily =>
-  sound.endsWith('-clusters') && sound.length === 10;
+const FAMILIES = new Set<string>(CLUSTER_FAMILIES);
+export const isClusterFamily = (sound: string): sound is ClusterFamily => FAMILIES.has(sound);
 
 function builtIn(language: Language): SoundInfo[] {
   return SOUND_GROUPS.flatMap((group) =>

@@ -13,7 +13,7 @@ export const dutchExceptions = once(() =>
   cool=kul cornflakes=kɔrnfleːks cowboy=kɔjbɔj cracker=krɛkər crèche=krɛʃ crème=krɛːm croissant=krʋɑsɑn cupcake=kʏpkeːk
   dinosaurus=dinoːsɑurʏs donut=doːnʏt douche=duʃ drone=droːn erwt=ɛrt erwten=ɛrtə etui=eːtʋi flat=flɛt game=geːm gamen=geːmə
   garage=xaːraːʒə gel=dʒɛl giraf=ʒirɑf,xirɑf giraffe=ʒirɑf,xirɑf goal=goːl gym=xɪm hamburger=hɑmbʏrxər hockey=hɔki
-  horloge=hɔrloːʒə hotel=hoːtɛl jack=jɛk jam=ʃɛm jeans=dʒins jeep=dʒip joggen=dʒɔgə jungle=dʒʏŋgəl jus=ʒy keeper=kipər
+  horloge=hɔrloːʒə hotel=hoːtɛl jack=jɛk jam=ʃɛm,ʒɛm jeans=dʒins jeep=dʒip joggen=dʒɔgə jungle=dʒʏŋgəl jus=ʒy keeper=kipər
   ketchup=kɛtʃʏp lasagne=laːzɑnjə laptop=lɛptɔp logeren=loːʒeːrə lunch=lʏnʃ mais=mɑjs maïs=maːɪs mango=mɑŋgoː
   machine=maːʃinə mayonaise=maːjoːnɛːzə milkshake=mɪlkʃeːk misschien=mɪsxin model=moːdɛl muffin=mʏfɪn
   parachute=paːraːʃyt pinguïn=pɪŋgʋɪn pizza=pitsaː plafond=plaːfɔn politie=poːlitsi pony=pɔni portemonnee=pɔrtəmɔneː
@@ -21,6 +21,8 @@ export const dutchExceptions = once(() =>
   roze=rɔzə scooter=skutər shampoo=ʃɑmpoː sheriff=ʃɛrɪf shirt=ʃʏrt show=ʃoː skate=skeːt skateboard=skeːtbɔrt
   skeeler=skilər smoothie=smuti snack=snɛk spaghetti=spaːgɛti station=staːʃɔn sticker=stɪkər tablet=tɛblət,taːblɛt
   tank=tɛŋk team=tim teddy=tɛdi toilet=tʋaːlɛt tram=trɛm,trɑm trampoline=trɑmpoːlinə tv=teːveː wc=ʋeːseː yoga=joːxaː
+  meloen=məlun sinterklaas=sɪntərklaːs wereld=ʋeːrəlt toveren=toːvərə vakantie=vaːkɑnsi paraplu=paːraːply
+  mosterd=mɔstərt duplo=dyploː één=eːn diploma=diploːmaː lego=leːxoː ipad=ɑjpɛt hoodie=hudi nutella=nytɛlaː
   yoghurt=jɔxərt mama=mɑmaː papa=pɑpaː kangoeroe=kɑŋxuru flamingo=flaːmɪŋgoː ananas=ɑnaːnɑs televisie=teːləvizi
   `),
 );

@@ -14,7 +14,9 @@ export const britishWords = once(() =>
   papa=pəpɑː pasta=pæstə patio=pætiəʊ piranha=pɪrɑːnə poor=pɔː pyjamas=pədʒɑːməz quarter=kwɔːtə raspberry=rɑːzbəri
   route=ruːt salsa=sælsə salt=sɒlt sausage=sɒsɪdʒ schedule=ʃɛdjuːl,skɛdjuːl scone=skɒn,skəʊn shone=ʃɒn sloth=sləʊθ
   squirrel=skwɪrəl sure=ʃɔː syrup=sɪrəp taco=tækəʊ tomato=təmɑːtəʊ tortoise=tɔːtəs toward=təwɔːd trampoline=træmpəliːn
-  vase=vɑːz vitamin=vɪtəmɪn waffle=wɒfəl wallaby=wɒləbi walrus=wɔːlrəs was=wɒz what=wɒt with=wɪð yacht=jɒt
+  vase=vɑːz vitamin=vɪtəmɪn waffle=wɒfəl wallaby=wɒləbi walrus=wɔːlrəs was=wɒz what=wɒt with=wɪð tutu=tuːtuː quiet=kwaɪ.ət lasso=ləsuː marshmallow=mɑːʃmæləʊ lettuce=lɛtɪs mountain=maʊntɪn
+  fountain=faʊntɪn captain=kæptɪn forest=fɒrɪst telephone=tɛlɪfəʊn television=tɛlɪvɪʒən giraffe=dʒɪrɑːf
+  basketball=bɑːskɪtbɔːl spinach=spɪnɪtʃ,spɪnɪdʒ sandwich=sænwɪtʃ,sænwɪdʒ yacht=jɒt
   yoghurt=jɒgət yogurt=jɒgət your=jɔː z=zɛd zebra=zɛbrə,ziːbrə
   `),
 );
