@@ -14,7 +14,7 @@ export const deviceTokenSchema = z.string().regex(/^[0-9a-f]{64}$/, 'A token is 
 export const timeSchema = z.iso.datetime({ precision: 3 });
 
 /** Only the server can read a cursor. The client hands it back unchanged. */
-export const cursorSchema = z.string().max(100);
+export const cursorSchema = z.string().regex(/^[\w.-]{0,100}$/, 'This is not a cursor from this server.');
 
 export const base64Schema = (maxLength: number): z.ZodString =>
   z
