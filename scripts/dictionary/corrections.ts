@@ -22,5 +22,10 @@ export const REPLACED = `
   spring S P R IH1 NG, piano P IY0 AE1 N OW0, good G UH1 D, color K AH1 L ER0, robot R OW1 B AA1 T, usual Y UW1 ZH UW0 AH0 L,
   doorknob D AO1 R N AA1 B, walnut W AO1 L N AH1 T, hamburger HH AE1 M B ER1 G ER0, penguin P EH1 NG G W IH0 N,
   tricycle T R AY1 S IH0 K AH0 L, raccoon R AH0 K UW1 N, playground P L EY1 G R AW1 N D, engine EH1 N JH IH0 N,
-  biscuit B IH1 S K IH0 T, pretzel P R EH1 T S AH0 L, spinach S P IH1 N IH0 CH, huge HH Y UW1 JH
+  biscuit B IH1 S K IH0 T, pretzel P R EH1 T S AH0 L, spinach S P IH1 N IH0 CH, huge HH Y UW1 JH,
+  miaow M IY0 AW1, shush SH UH1 SH, bowwow B AW1 W AW1, booger B UH1 G ER0, teepee T IY1 P IY1, fizzy F IH1 Z IY0,
+  icky IH1 K IY0, boohoo B UW1 HH UW1, lollypop L AA1 L IY0 P AA1 P, munchkin M AH1 N CH K IH0 N, racoon R AH0 K UW1 N
 `;
+
+/** To a therapist "st" and "dr" are clusters, not "street" and "drive". */
+export const ABBREVIATIONS = ['st', 'dr', 'mt', 'ft', 'cr', 'th', 'ng', 'ss'];

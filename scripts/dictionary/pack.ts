@@ -1,4 +1,4 @@
-import { PREFERRED, REPLACED } from './corrections';
+import { ABBREVIATIONS, PREFERRED, REPLACED } from './corrections';
 
 export interface PackedDictionary {
   firstCode: number;
@@ -16,8 +16,11 @@ const rows = (text: string): [word: string, sounds: string][] =>
 
 /** Evens out what the dictionary writes in several ways. */
 function regular(word: string, sounds: string): string {
-  const plain = sounds.replace(/ #.*/, '').replace(/^HH W/, 'W');
-  const weakEnding = /(y|ie|ies)$/.test(word) ? plain.replace(/IY2( Z)?$/, 'IY0$1') : plain;
+  const plain = sounds
+    .replace(/ #.*/, '')
+    .replace(/^HH W/, 'W')
+    .replace(/ER2( Z)?$/, 'ER0$1');
+  const weakEnding = /(y|ie|ies)$/.test(word) ? plain.replace(/(?:IY2|IH0)( Z)?$/, 'IY0$1') : plain;
   // The dictionary weakens the last vowel of "toothbrush" and "peanut".
   const fullEnding = /...(brush|nut|cup|bug|truck|tub)s?$/.test(word)
     ? weakEnding.replace(/AH0(?=\D*$)/, 'AH1')
@@ -45,6 +48,7 @@ function collect(source: Record<string, string>): Map<string, string[]> {
   }
   for (const [word, sounds] of rows(PREFERRED)) words.set(word, [sounds, ...(words.get(word) ?? [])]);
   for (const [word, sounds] of rows(REPLACED)) words.set(word, [sounds]);
+  for (const word of ABBREVIATIONS) words.delete(word);
   return words;
 }
 

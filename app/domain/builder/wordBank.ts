@@ -1,4 +1,4 @@
-import { pronounce, shapeOf, starterWord, starterWords } from '@/domain/sounds';
+import { pronounce, shapeOf, starterWord, starterWords, withoutArticle } from '@/domain/sounds';
 import type { Shape } from '@/domain/sounds';
 import type { LibraryWord } from '@contract/library';
 import { spokenLanguage } from '@contract/sounds';
@@ -47,7 +47,7 @@ function bankWord(language: Language, text: string, key: string, libraryWord: Li
     ownSounds: libraryWord?.ownSounds ?? NONE,
     libraryWord,
     recorded: !!libraryWord?.audioFileId,
-    grade: starterWord(spokenLanguage(language), key)?.grade ?? null,
+    grade: starterWord(spokenLanguage(language), withoutArticle(language, key))?.grade ?? null,
   };
 }
 

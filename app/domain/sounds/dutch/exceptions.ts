@@ -23,6 +23,10 @@ export const dutchExceptions = once(() =>
   tank=tɛŋk team=tim teddy=tɛdi toilet=tʋaːlɛt tram=trɛm,trɑm trampoline=trɑmpoːlinə tv=teːveː wc=ʋeːseː yoga=joːxaː
   meloen=məlun sinterklaas=sɪntərklaːs wereld=ʋeːrəlt toveren=toːvərə vakantie=vaːkɑnsi paraplu=paːraːply
   mosterd=mɔstərt duplo=dyploː één=eːn diploma=diploːmaː lego=leːxoː ipad=ɑjpɛt hoodie=hudi nutella=nytɛlaː
+  eieren=ɛi.ərə tevreden=təvreːdə meneer=məneːr libel=libɛl skelet=skəlɛt elektrisch=eːlɛktris dankjewel=dɑŋkjəʋɛl
+  alsjeblieft=ɑlʃəblift hagedis=haːxədɪs kameleon=kaːmeːleːjɔn douchen=duʃə pizzeria=pitsərijaː tennis=tɛnəs
+  karamel=kaːraːmɛl frikandel=frikɑndɛl boerderij=burdərɛi stopcontact=stɔpkɔntɑkt
+  grill=grɪl zeventig=zeːvəntəx negentig=neːxəntəx
   yoghurt=jɔxərt mama=mɑmaː papa=pɑpaː kangoeroe=kɑŋxuru flamingo=flaːmɪŋgoː ananas=ɑnaːnɑs televisie=teːləvizi
   `),
 );

@@ -1,35 +1,49 @@
 import { withoutAccents } from '../letters';
 import { joinPhones, splitPhones } from '../phones';
 import type { Readings } from '../phones';
-import { once } from '../table';
+import { items, once } from '../table';
 import { starterWord, starterWords } from '../vocabulary';
+import { EVERYDAY_WORDS } from './everydayWords';
 import { dutchExceptions } from './exceptions';
 import { applyDutchRules } from './rules';
 import { dutchStems, splitDiminutive } from './stems';
 
-const knownStems = once(
-  () =>
-    new Set([...starterWords('nl').flatMap(({ parts }) => [parts.join(''), ...parts]), ...dutchExceptions().keys()]),
-);
+/** Every listed word, the parts of its compounds and the stems of its verbs ("slaap"). */
+const knownStems = once(() => {
+  const known = new Set([...dutchExceptions().keys(), ...items(EVERYDAY_WORDS)]);
+  for (const { parts } of starterWords('nl')) {
+    known.add(parts.join(''));
+    for (const part of parts) known.add(part);
+  }
+  for (const word of [...known]) if (word.endsWith('en')) known.add(dutchStems(word)[0] ?? word);
+  return known;
+});
 
+const PARTICLES = new Set(items('aan achter af door in mee na om on onder op over terug toe uit voor'));
 const ONSET = '(?:[bcdfgkptvw]r|[bfgkpv]l|[dtkz]w|kn|s(?:ch|[pt])r?|spl|s[lmnj]|[b-df-hj-np-tvwz])';
 /** A last syllable that carries no stress, and so cannot be a word's stem: be-ker, hams-ter, lo-pen. */
 const WEAK_SYLLABLE = /^[^aeiouy]*(e[lmnr]?|e[lnr]en|ig|ing)(s|e|t|d|en|je|tje)?$/;
+const SURE_PARTICLE = /^(op|af|...+)$/;
+const VERB = new RegExp(`^${ONSET}[aeiouy].*en$`);
 const PREFIX = new RegExp(`^(?:be|ge|ver)(?=${ONSET}[aeiouy])|^(?:be|ge)(?=[aoëï])|^ver(?=[aeiou])`);
 
 function isKnown(word: string): boolean {
   const known = knownStems();
-  return known.has(word) || dutchStems(word).some((stem) => known.has(stem));
+  // Too many nonsense words end in -e for that ending to count.
+  return known.has(word) || (/[^e]$|je$/.test(word) && dutchStems(word).some((stem) => known.has(stem)));
 }
 
-/** Splits off the longest known last part. With a known first part too, the word is no guess. */
+/** Splits off the longest known last part, or a particle: "voet-ballen", "op-ruimen". */
 function compoundParts(word: string): string[] {
+  const prefix = PREFIX.exec(word)?.[0];
   for (let cut = 2; cut <= word.length - 3; cut++) {
     const [first, last] = [word.slice(0, cut), word.slice(cut)];
-    if (!knownStems().has(last) || WEAK_SYLLABLE.test(last) || PREFIX.exec(word)?.[0] === first) continue;
-    const closedFirst = /[aeiouy].*[^aeiouy]$/.test(first) && first.length > 2 && /^[^aeiouy]/.test(last);
-    if (isKnown(first) || (closedFirst && !/(c|s)h|ng|nk|sj|sch/.test(word.slice(cut - 1, cut + 1))))
-      return [first, last];
+    if (first === prefix || WEAK_SYLLABLE.test(last)) continue;
+    if (PARTICLES.has(first) && SURE_PARTICLE.test(first) && VERB.test(last)) return [first, last];
+    if (!isKnown(last)) continue;
+    if (PARTICLES.has(first) || (first.length > 2 ? isKnown(first) : knownStems().has(first))) return [first, last];
+    const betweenConsonants = /[aeiouy].*[^aeiouy]$/.test(first) && first.length > 2 && /^[^aeiouy]/.test(last);
+    if (betweenConsonants && !/[cs]h|n[gk]|sj/.test(word.slice(cut - 1, cut + 1))) return [first, last];
   }
   return [word];
 }
@@ -44,39 +58,32 @@ function byRules(part: string): string[] {
 
 const exception = (word: string): string[][] | undefined => dutchExceptions().get(word)?.split(',').map(splitPhones);
 
-const extend = ({ variants, guessed }: Readings, ending: string[]): Readings => ({
-  variants: variants.map((phones) => joinPhones(phones, ending)),
-  guessed,
-});
+function extend({ variants, guessed }: Readings, ending: string[]): Readings {
+  const add = (phones: string[]): string[] =>
+    // The /s/ of "huis" and the /j/ of "-je" melt into one sound.
+    ending[0] === 'j' && /^[sʃ]$/.test(phones.at(-1) ?? '')
+      ? [...phones.slice(0, -1), 'ʃ', ...ending.slice(1)]
+      : joinPhones(phones, ending);
+  return { variants: variants.map(add), guessed };
+}
 
 function diminutive(word: string): Readings | undefined {
   const small = splitDiminutive(word);
   if (!small) return undefined;
-  const base = readDutch(small.stems.find((stem) => knownStems().has(stem)) ?? small.stems[0] ?? '');
-  const { variants, guessed } = extend(base, [...small.ending.replace(/e/g, 'ə')]);
-  // The /s/ of "huis" and the /j/ of "-je" melt into one sound.
-  return {
-    variants: variants.map((phones) =>
-      phones
-        .join(' ')
-        .replace(/[sʃ] j (?=ə( s)?$)/, 'ʃ ')
-        .split(' '),
-    ),
-    guessed,
-  };
+  const stem = small.stems.find((one) => knownStems().has(one)) ?? small.stems[0] ?? '';
+  return extend(readDutch(stem), [...small.ending.replace(/e/g, 'ə')]);
 }
+
+/** "handdoek" has one /d/, not /t/ and /d/. */
+const joinParts = (first: string[], second: string[]): string[] =>
+  joinPhones(first.at(-1) === 't' && second[0] === 'd' ? first.slice(0, -1) : first, second);
 
 function readParts(parts: string[]): Readings {
   const readings = parts.map(readDutch);
-  const phones = readings.reduce<string[]>((sofar, { variants: [next = []] }) => {
-    // "handdoek" has one /d/, not /t/ and /d/.
-    const merges = (sofar.at(-1) === 't' && next[0] === 'd') || (sofar.at(-1) === 's' && next[0] === 'z');
-    return joinPhones(
-      merges && next[0] === 'd' ? sofar.slice(0, -1) : sofar,
-      merges && next[0] === 'z' ? next.slice(1) : next,
-    );
-  }, []);
-  return { variants: [phones], guessed: readings.some(({ guessed }) => guessed) };
+  return {
+    variants: [readings.map(({ variants }) => variants[0] ?? []).reduce(joinParts)],
+    guessed: readings.some(({ guessed }, at) => guessed && !PARTICLES.has(parts[at] ?? '')),
+  };
 }
 
 /**
@@ -92,8 +99,9 @@ export function readDutch(written: string): Readings {
   if (starter) return { variants: [byRules(word)], guessed: false };
 
   const singular = word.replace(/'?s$/, '');
-  if (singular !== word && (word.endsWith("'s") || dutchExceptions().has(singular)))
-    return extend(readDutch(singular), ['s']);
+  const takesS =
+    singular.length > 3 && (dutchExceptions().has(singular) || (singular.endsWith('e') && knownStems().has(singular)));
+  if (singular !== word && (word.endsWith("'s") || takesS)) return extend(readDutch(singular), ['s']);
   const small = diminutive(word);
   if (small) return small;
   const parts = compoundParts(word);

@@ -52,7 +52,8 @@ function britishVowel(symbol: string, around: Surroundings): string {
   const { word, before, spelt, next, afterNext } = around;
   const vowel = symbol.slice(0, 2);
   if (symbol === 'ER0') return 'ə';
-  if (next === 'R') {
+  if (symbol === 'AE0' && /^ad[mv]/.test(spelt)) return 'ə';
+  if (next === 'R' && !(symbol.endsWith('0') && isVowelSymbol(afterNext))) {
     const coloured = isVowelSymbol(afterNext) ? vowelBeforeSoundedR(vowel, around) : BEFORE_DROPPED_R.get(vowel);
     const weakEnding = /[aeiouy].*[aeiouy]/.test(before) ? /^(ar|or|err)(y|ies)$/ : /^err(y|ies)$/;
     if (/[aeiouy]/.test(before) && weakEnding.test(spelt)) return 'ə';

@@ -28,27 +28,24 @@ const pluralEnding = (last: string): string[] => (HISSING.has(last) ? ['ɪ', 'z'
 const pastEnding = (last: string): string[] =>
   last === 't' || last === 'd' ? ['ɪ', 'd'] : [VOICELESS.has(last) ? 't' : 'd'];
 
+/** The plurals of these words are in the dictionary too, but with the American sound. */
+function britishOwn(word: string): string[][] | undefined {
+  const read = (key: string): string[][] | undefined => britishWords().get(key)?.split(',').map(splitPhones);
+  const singular = word.endsWith('s') ? read(word.replace(/(?<=o)es$|s$/, '')) : undefined;
+  return read(word) ?? singular?.map((phones) => phones.concat(pluralEnding(phones.at(-1) ?? '')));
+}
+
 function listed(language: Language, word: string): string[][] {
-  if (language === 'en-GB') {
-    const own = britishWords().get(word);
-    if (own) return own.split(',').map(splitPhones);
-    const singular = word.endsWith('s')
-      ? (britishWords().get(word.slice(0, -1)) ?? britishWords().get(word.replace(/oes$/, 'o')))
-      : undefined;
-    if (singular)
-      return singular
-        .split(',')
-        .map(splitPhones)
-        .map((phones) => [...phones, ...pluralEnding(phones.at(-1) ?? '')]);
-  }
+  const own = language === 'en-GB' ? britishOwn(word) : undefined;
+  if (own) return own;
   const variants = lookUp(word).map((symbols) => inAccent(language, word, symbols));
-  if (variants.length < 2) return variants;
-  return [...new Map(variants.map((phones) => [phones.join(), phones])).values()];
+  return variants.length < 2 ? variants : [...new Map(variants.map((phones) => [phones.join(), phones])).values()];
 }
 
 type Ending = [spelling: RegExp, phones: (last: string, language: Language) => string[]];
 const ENDINGS: Ending[] = [
-  [/'s$|(?<!s)s$/, pluralEnding],
+  [/ness$/, () => ['n', 'ə', 's']],
+  [/(?<!s)s$/, pluralEnding],
   [/(?<=[sxzhoi])es$/, pluralEnding],
   [/ed$/, pastEnding],
   [/ing$/, () => ['ɪ', 'ŋ']],
@@ -58,43 +55,44 @@ const ENDINGS: Ending[] = [
   [/ful$/, () => ['f', 'ə', 'l']],
 ];
 
+function addEnding(language: Language, stem: string, base: Readings, endingPhones: Ending[1]): Readings {
+  const add = (phones: string[]): string[] => {
+    const last = phones.at(-1) ?? '';
+    const ending = endingPhones(last, language);
+    const linkingR = /re?$/.test(stem) && isVowel(last) && isVowel(ending[0]) ? ['r'] : [];
+    return [...phones, ...linkingR, ...ending];
+  };
+  return { variants: base.variants.map(add), guessed: base.guessed };
+}
+
 function withEnding(language: Language, word: string): Readings | undefined {
   for (const [spelling, endingPhones] of ENDINGS) {
     const match = spelling.exec(word);
-    if (!match || (match.index < 3 && match[0] !== "'s")) continue;
-    for (const stem of stemSpellings(word.slice(0, match.index), match[0])) {
-      const plural = endingPhones === pluralEnding;
-      const variants = listed(language, stem);
-      // The dictionary is full of surnames, which would lend their certainty to nonsense words.
-      const base = variants.length
-        ? { variants, guessed: !plural && !isStarterWord('en', stem) }
-        : plural && compound(language, stem);
-      if (!base) continue;
-      const add = (phones: string[]): string[] => {
-        const last = phones.at(-1) ?? '';
-        const ending = endingPhones(last, language);
-        const linkingR = /re?$/.test(stem) && isVowel(last) && isVowel(ending[0]) ? ['r'] : [];
-        return [...phones, ...linkingR, ...ending];
-      };
-      return { variants: base.variants.map(add), guessed: base.guessed };
-    }
+    if (!match || match.index < 3) continue;
+    const stems = stemSpellings(word.slice(0, match.index), match[0]);
+    const familiar = stems.find((stem) => isStarterWord('en', stem));
+    const stem = familiar ?? stems.find((one) => one.length > 3 && listed(language, one).length);
+    const variants = stem ? listed(language, stem) : [];
+    // The dictionary is full of surnames, which would lend their certainty to nonsense words.
+    const guessed = !familiar && endingPhones !== pluralEnding;
+    if (stem && variants.length) return addEnding(language, stem, { variants, guessed }, endingPhones);
   }
   return undefined;
 }
 
+/** Two words written as one. Only two starter words make it more than a guess. */
 function compound(language: Language, word: string): Readings | undefined {
-  let unsure: Readings | undefined;
-  for (let cut = word.length - 3; cut >= 3; cut--) {
+  let [best, mostFamiliar]: [Readings | undefined, number] = [undefined, -1];
+  for (let cut = 3; cut <= word.length - 3; cut++) {
     const parts = [word.slice(0, cut), word.slice(cut)];
     const familiar = parts.filter((part) => isStarterWord('en', part));
-    if (!familiar.length || parts.some((part) => part.length < 4 && !familiar.includes(part))) continue;
+    if (familiar.length <= mostFamiliar || parts.some((part) => part.length < 4 && !familiar.includes(part))) continue;
     const [first, second] = parts.map((part) => listed(language, part)[0]);
     if (!first || !second) continue;
-    const readings = { variants: [joinPhones(first, second)], guessed: familiar.length < 2 };
-    if (!readings.guessed) return readings;
-    unsure ??= readings;
+    best = { variants: [joinPhones(first, second)], guessed: familiar.length < 2 };
+    mostFamiliar = familiar.length;
   }
-  return unsure;
+  return best;
 }
 
 /** One lower-case word: from the dictionary, else built from words that are in it, else guessed from its letters. */
@@ -107,6 +105,11 @@ export function readEnglish(language: Language, written: string): Readings {
       variants = listed(language, word.replace(british, american));
   }
   if (variants.length) return { variants, guessed: false };
+  const owner = /^(.+)'s$/.exec(word)?.[1];
+  if (owner) return addEnding(language, owner, readEnglish(language, owner), pluralEnding);
   const built = withEnding(language, word) ?? compound(language, word);
-  return built ?? { variants: [inAccent(language, word, guessEnglish(word))], guessed: true };
+  if (built) return built;
+  const singular = word.endsWith('s') && compound(language, word.slice(0, -1));
+  if (singular) return addEnding(language, word, singular, pluralEnding);
+  return { variants: [inAccent(language, word, guessEnglish(word))], guessed: true };
 }

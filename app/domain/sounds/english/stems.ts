@@ -5,7 +5,7 @@ const IRREGULAR = table(`mice=mouse feet=foot teeth=tooth geese=goose men=man wo
 
 /** The words that a stem can stand for once an ending is taken off: "hopp", "bak", "puppi". The likeliest is first. */
 export function stemSpellings(stem: string, ending: string): string[] {
-  if (/^['sf]/.test(ending)) return [stem];
+  if (/^['s]/.test(ending)) return [stem];
   if (/([^aeiou])\1$/.test(stem)) return [stem, stem.slice(0, -1)];
   if (stem.endsWith('i')) return [stem.replace(/i$/, 'y'), stem];
   return /[^aeiou][aeiou][^aeiouwxy]$/.test(stem) ? [`${stem}e`, stem] : [stem, `${stem}e`];
