@@ -24,7 +24,8 @@ export const REPLACED = `
   tricycle T R AY1 S IH0 K AH0 L, raccoon R AH0 K UW1 N, playground P L EY1 G R AW1 N D, engine EH1 N JH IH0 N,
   biscuit B IH1 S K IH0 T, pretzel P R EH1 T S AH0 L, spinach S P IH1 N IH0 CH, huge HH Y UW1 JH,
   miaow M IY0 AW1, shush SH UH1 SH, bowwow B AW1 W AW1, booger B UH1 G ER0, teepee T IY1 P IY1, fizzy F IH1 Z IY0,
-  icky IH1 K IY0, boohoo B UW1 HH UW1, lollypop L AA1 L IY0 P AA1 P, munchkin M AH1 N CH K IH0 N, racoon R AH0 K UW1 N
+  pram P R AE1 M,
+  toothache T UW1 TH EY1 K, dogs D AO1 G Z, duckies D AH1 K IY0 Z, icky IH1 K IY0, boohoo B UW1 HH UW1, lollypop L AA1 L IY0 P AA1 P, munchkin M AH1 N CH K IH0 N, racoon R AH0 K UW1 N
 `;
 
 /** To a therapist "st" and "dr" are clusters, not "street" and "drive". */

@@ -1,4 +1,4 @@
-import { findSound, isClusterFamily, shapeOf, standsAlone } from '@/domain/sounds';
+import { findSound, isClusterFamily, shapeOf, standsAlone, starterWord } from '@/domain/sounds';
 import type { Language, Target } from '@contract/sounds';
 import type { BankWord } from './wordBank';
 
@@ -30,7 +30,7 @@ function blur(language: Language, { phones, pattern, key }: BankWord, at: number
 
 function clusterCost(
   language: Language,
-  { phones, pattern }: BankWord,
+  { phones, pattern, key }: BankWord,
   family: string,
   marked: readonly number[],
 ): number {
@@ -40,8 +40,11 @@ function clusterCost(
   // The /r/ of "horse" and "girl" is heard as part of the vowel.
   if (language === 'en-US' && phones[first] === 'r' && family !== 'r-clusters') return POOR_EXAMPLE;
   const sAndStop = phones[first] === 's' && /^[ptk]$/.test(phones[second] ?? '');
-  // Inside a word, /s/ before anything but a stop mostly ends one part of a compound: "bracelet", "fietspad".
-  if (pattern.includes('V', second)) return phones[first] === 's' && !sAndStop ? 8 : 0;
+  if (pattern.includes('V', second)) {
+    // In "bracelet", "ice cream" and "fietspad" two parts of the word merely meet.
+    const inParts = key.includes(' ') || (language === 'nl' && starterWord('nl', key)?.parts[1] !== undefined);
+    return inParts || (phones[first] === 's' && !sAndStop) ? 12 : 0;
+  }
   return length + (family === 's-clusters' && !sAndStop ? 4 : 0);
 }
 

@@ -33,10 +33,10 @@ export interface FoundWord {
   difficulty: number;
 }
 
-const foundByTarget = remember<WordBank, null, Map<string, FoundWord[]>>(() => new Map());
+const foundByTarget = remember<WordBank, Map<string, FoundWord[]>>(() => new Map());
 
 function withTarget(bank: WordBank, target: Target): FoundWord[] {
-  const [known, id] = [foundByTarget(bank, null), `${target.position} ${target.sound}`];
+  const [known, id] = [foundByTarget(bank), `${target.position} ${target.sound}`];
   let found = known.get(id);
   if (!found) {
     const difficulty = difficultyFor(bank.language, target);

@@ -20,7 +20,8 @@ export function inferTarget(words: readonly BankWord[]): Target | null {
       // A stray word or two should be pointed out, not explained away by a looser target.
       const allowance = loose ? Math.max(1.5, judged.length / 4) : 0;
       const tieBreak = (own ? 0.4 : 0) + (isClusterFamily(sound) ? 0.2 : 0) + (position === 'medial' ? -0.1 : 0);
-      const weight = count - allowance + tieBreak;
+      // Every s-cluster is also an /s/, so one plain /s/ among them would otherwise decide the matter.
+      const weight = count * (sound === 's-clusters' && position === 'initial' ? 1.25 : 1) - allowance + tieBreak;
       if (!best || weight > best.weight) best = { target: { sound, position }, weight };
     }
   }

@@ -1,4 +1,4 @@
-import { withoutAccents, withoutArticle } from '@/domain/sounds';
+import { starterWord, withoutAccents, withoutArticle } from '@/domain/sounds';
 import type { Language } from '@contract/sounds';
 import { remember } from './remember';
 import { lookUpWord } from './wordBank';
@@ -18,23 +18,27 @@ const lettersOf = remember(({ key }: BankWord, language: Language): string =>
   /^[a-z]*$/.test(key) ? key : withoutAccents(withoutArticle(language, key)).replace(/[^\p{L}\p{M}\d]/gu, '') || key,
 );
 
-/** One slip leaves a word's first two letters or its last two as they were, so only those neighbours need comparing. */
-const shelvesOf = (letters: string): [string, string] => [`${letters.slice(0, 2)}<`, `>${letters.slice(-2)}`];
+/** Long words are compared without their weak vowels, which the dictionary writes in two ways. */
+const soundsOf = ({ phones, syllables }: BankWord): string =>
+  syllables > 2 ? phones.join().replace(/ɪ/g, 'ə') : phones.join();
 
-const shelves = remember((bank: WordBank, language: Language) => {
-  const index = new Map<string, { letters: string; word: BankWord }[]>();
+/** One slip leaves a word's first two letters or its last two as they were, so only those neighbours need comparing. */
+const endsOf = (letters: string): string[] => [`${letters.slice(0, 2)}<`, `>${letters.slice(-2)}`];
+
+/** The words by either end and their length, and by their sounds. */
+const shelves = remember((bank: WordBank) => {
+  const index = new Map<string, BankWord[]>();
+  const file = (name: string, word: BankWord): unknown => index.get(name)?.push(word) ?? index.set(name, [word]);
   bank.words.forEach((word) => {
-    const entry = { letters: lettersOf(word, language), word };
-    shelvesOf(entry.letters).forEach((name) => {
-      const shelf = index.get(name + entry.letters.length);
-      if (shelf) shelf.push(entry);
-      else index.set(name + entry.letters.length, [entry]);
-    });
+    const letters = lettersOf(word, bank.language);
+    endsOf(letters).forEach((end) => file(end + letters.length, word));
+    if (word.phones.length) file(soundsOf(word), word);
   });
   return index;
 });
 
 type Slip = 'none' | 'swap' | 'doubling' | 'length' | 'letter';
+const LIKENESS = { letter: 1, length: 2, doubling: 3, swap: 3 };
 
 /** The one slip of the fingers that turns one spelling into the other, or null if it takes more. */
 function slipBetween(a: string, b: string): Slip | null {
@@ -47,58 +51,66 @@ function slipBetween(a: string, b: string): Slip | null {
   return a[at] === b[at + 1] && a[at + 1] === b[at] && a.slice(at + 2) === b.slice(at + 2) ? 'swap' : null;
 }
 
+/** Spelt by ear ("elefant", "hont"), or as in the other country ("colour"). */
+function isRespelling(language: Language, typed: BankWord, meant: BankWord): boolean {
+  if (!typed.pattern || typed.pattern !== meant.pattern || soundsOf(typed) !== soundsOf(meant)) return false;
+  if (typed.grade === null) return typed.soundsFrom === 'guess' || meant.libraryWord !== null;
+  return language !== 'nl' && (starterWord('en', meant.key)?.onlyIn ?? language) !== language;
+}
+
 /**
  * Therapists type words that are one letter apart on purpose (cat, cap), so a slip counts only where the typed word is
  * unlikely to be a word of its own. Dutch has no dictionary to tell, so short words get the benefit of the doubt.
  */
-function isTypo(language: Language, typed: BankWord, letters: string, slip: Slip, meant: BankWord): boolean {
-  if (slip === 'none') return meant.libraryWord !== null;
-  if (typed.libraryWord || typed.grade !== null) return false;
-  const soundsAlike = typed.phones.join() === meant.phones.join();
-  if (typed.soundsFrom !== 'guess') {
-    // The dictionary knows many misspellings as surnames.
-    return slip === 'doubling'
-      ? soundsAlike || letters.length > 5
-      : soundsAlike && letters.length > 4 && meant.libraryWord !== null;
-  }
-  if (soundsAlike) return true;
-  if (language !== 'nl') return letters.length > 3 || slip === 'swap';
+function isTypo(language: Language, typed: BankWord, meant: BankWord, slip: Slip): boolean {
+  const letters = lettersOf(typed, language);
+  if (typed.grade !== null) return false;
+  // The dictionary knows many misspellings as surnames.
+  if (typed.soundsFrom !== 'guess') return slip === 'doubling' && language !== 'nl' && letters.length > 5;
   if (slip === 'swap') return true;
+  if (language !== 'nl') return letters.length > 3;
   return letters.length > (slip === 'letter' ? 5 : 4) && letters[0] === lettersOf(meant, language)[0];
+}
+
+/** How sure it is that one word was meant by the other; 0 if it was not. */
+function likeness(language: Language, typed: BankWord, meant: BankWord): number {
+  // A word that is in the library was meant as it stands, and only a recording is worth offering for it.
+  if (meant === typed || (typed.libraryWord && !meant.recorded)) return 0;
+  const slip = slipBetween(lettersOf(typed, language), lettersOf(meant, language));
+  if (slip === 'none') return meant.libraryWord ? 16 : 0;
+  if (typed.libraryWord) return 0;
+  if (isRespelling(language, typed, meant)) return 4;
+  return slip && isTypo(language, typed, meant, slip) ? LIKENESS[slip] : 0;
 }
 
 function nearMissOf(bank: WordBank, typed: BankWord): BankWord | null {
   if (typed.recorded) return null;
-  const { language } = bank;
-  const index = shelves(bank, language);
-  const letters = lettersOf(typed, language);
+  const index = shelves(bank);
+  const letters = lettersOf(typed, bank.language);
   let [best, highest]: [BankWord | null, number] = [null, 0];
-  const consider = ({ letters: other, word }: { letters: string; word: BankWord }): void => {
-    const slip = word === typed || (typed.libraryWord && !word.recorded) ? null : slipBetween(letters, other);
-    if (!slip || !isTypo(language, typed, letters, slip, word)) return;
-    const likeness = slip === 'none' ? 16 : slip === 'letter' ? 1 : slip === 'length' ? 2 : 3;
-    const merit = likeness + (word.recorded ? 8 : word.libraryWord ? 4 : 0);
+  const consider = (word: BankWord): void => {
+    const alike = likeness(bank.language, typed, word);
+    const merit = alike && alike + (word.recorded ? 8 : word.libraryWord ? 4 : 0);
     if (merit > highest) [best, highest] = [word, merit];
   };
-  // Swapping the middle letters of a short word changes both of its ends.
-  const swapped = letters.length === 4 || letters.length === 3 ? [`${letters.charAt(0)}${letters.charAt(2)}<`] : [];
-  for (const name of [...shelvesOf(letters), ...swapped]) {
+  // Swapping the second and third letters of a short word changes both of its ends.
+  const swapped = letters.length < 5 ? [`${letters.charAt(0)}${letters.charAt(2)}<`] : [];
+  for (const end of [...endsOf(letters), ...swapped]) {
     for (let length = letters.length - 1; length <= letters.length + 1; length++)
-      index.get(name + length)?.forEach(consider);
+      index.get(end + length)?.forEach(consider);
   }
+  index.get(soundsOf(typed))?.forEach(consider);
   return best;
 }
 
-const nearMisses = remember((bank: WordBank, _: null) =>
-  remember((typed: BankWord, __: null) => nearMissOf(bank, typed)),
-);
+const nearMisses = remember((bank: WordBank) => remember((typed: BankWord) => nearMissOf(bank, typed)));
 
 /** Looks each typed word up, whatever its case, spacing or Unicode form, and finds what a near miss was meant to be. */
 export function matchTyped(bank: WordBank, texts: readonly string[]): TypedWord[] {
   const words = texts.map((text) => ({ text, word: lookUpWord(bank, text) }));
   const typed = new Set(words.map(({ word }) => word));
   return words.map(({ text, word }) => {
-    const meant = nearMisses(bank, null)(word, null);
+    const meant = nearMisses(bank)(word);
     // With both in the list, the therapist means them as two words.
     return { text, word, nearMiss: meant && !typed.has(meant) ? meant : null };
   });

@@ -1,5 +1,5 @@
 /** Keeps each answer for as long as the object that it was asked about lives. */
-export function remember<Owner extends object, Detail, Answer>(
+export function remember<Owner extends object, Answer, Detail = void>(
   work: (owner: Owner, detail: Detail) => Answer,
 ): (owner: Owner, detail: Detail) => Answer {
   const byDetail = new Map<Detail, WeakMap<Owner, Answer>>();

@@ -76,11 +76,11 @@ export function makeWordBank(language: Language, library: readonly LibraryWord[]
 
 // Typing asks about every line again at each keystroke.
 const MAX_REMEMBERED = 2000;
-const outsiders = remember<WordBank, null, Map<string, BankWord>>(() => new Map());
+const outsiders = remember<WordBank, Map<string, BankWord>>(() => new Map());
 
 /** The bank's word for any spelling of this text, or else a new one with its sounds worked out. */
 export function lookUpWord(bank: WordBank, text: string): BankWord {
-  const seen = outsiders(bank, null);
+  const seen = outsiders(bank);
   let word = bank.byKey.get(text) ?? seen.get(text);
   if (!word) {
     const key = wordKey(text);

@@ -23,7 +23,7 @@ const INVENTORIES: Record<Language, Record<PhoneKey['kind'], string>> = {
   },
   nl: {
     consonant: `p=pop b=bal t=teen d=deur k=koe m=maan n=neus ŋ=ring f=fiets v=vis s=sok z=zon ʃ=sjaal ʒ=garage x=geit
-      h=huis l=lamp r=raam ʋ=wip j=jas g=goal tʃ=chips dʒ=jungle`,
+      h=huis l=lamp r=raam ʋ=wip j=jas g=goal tʃ=ketchup dʒ=jungle`,
     vowel: `ɑ=bal aː=maan ɛ=bed eː=teen ɪ=vis i=fiets ɔ=pop oː=boot ʏ=bus y=muur u=koe øː=neus ə=de ɛi=ijs œy=huis
       ɑu=touw ɛː=crème`,
   },

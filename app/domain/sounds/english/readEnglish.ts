@@ -85,7 +85,9 @@ function compound(language: Language, word: string): Readings | undefined {
   let [best, mostFamiliar]: [Readings | undefined, number] = [undefined, -1];
   for (let cut = 3; cut <= word.length - 3; cut++) {
     const parts = [word.slice(0, cut), word.slice(cut)];
-    const familiar = parts.filter((part) => isStarterWord('en', part));
+    const familiar = parts.filter(
+      (part, at) => isStarterWord('en', part) || (at && isStarterWord('en', part.replace(/s$/, ''))),
+    );
     if (familiar.length <= mostFamiliar || parts.some((part) => part.length < 4 && !familiar.includes(part))) continue;
     const [first, second] = parts.map((part) => listed(language, part)[0]);
     if (!first || !second) continue;
@@ -108,8 +110,5 @@ export function readEnglish(language: Language, written: string): Readings {
   const owner = /^(.+)'s$/.exec(word)?.[1];
   if (owner) return addEnding(language, owner, readEnglish(language, owner), pluralEnding);
   const built = withEnding(language, word) ?? compound(language, word);
-  if (built) return built;
-  const singular = word.endsWith('s') && compound(language, word.slice(0, -1));
-  if (singular) return addEnding(language, word, singular, pluralEnding);
-  return { variants: [inAccent(language, word, guessEnglish(word))], guessed: true };
+  return built ?? { variants: [inAccent(language, word, guessEnglish(word))], guessed: true };
 }

@@ -41,25 +41,25 @@ export const DUTCH = [
   kaal kabel kachel kalf kalkoen kameel kamp+vuur kan kanarie kangoeroe kano kapper kap+stok kassa kastanje kauwen kegel
   kelder kerk kerst+boom ketel kever kies kieuw kippen+hok kist klas klomp klop kluif knikker knoei knoeien knop
   koel+kast kok koningin kool kraag kraai kraal krab kring kruipen kruis kruk krul kuif kuil kurk kwal laag laat laken
-  lama land lap lawaai lek les letter lift lijn liniaal lint loeien loep lucifer luid luik lunch maag maaien macaroni
-  magneet mais mandarijn mango markt masker matras matroos meel meer mees meester meeuw mist modder moe moeder mol
-  monster mos mosterd mouw muisje munt mus naald naam nagel+lak navel neef negen net neus+hoorn nicht nies nijl+paard
-  noten+kraker nul nummer olie+bol onweer ooievaar oom oor+bel otter oud paal padden+stoel paleis panda pantoffel
-  papegaai paprika park pasta pauw peper peper+noot perzik piano pijl pil piloot pinda pinguïn pink pit plak plank plein
-  pluim poeder poetsen pomp pompoen pony poort poppen+huis post pot+lood prik prins pruik pruim pudding punt puppy put
-  raaf race radijs radio rat reep regen+boog regen+jas reiger reis rekenen rem reus riem rietje rij rijm rivier robot
-  roeien rol rol+stoel rook room rots rug+zak ruiken ruit saai salade salto sandaal saus schaal schaats schaduw schat
-  schelp schijf schilder schild+pad schoon schoor+steen schort schouder schreeuw schrift schroef schuim schuiven schuur
-  shampoo sheriff shirt short show sinaas+appel Sinterklaas sip sirene siroop sjoel+bak sjoelen sjouwen skelter ski
-  slaap+zak slag+room slee slim slinger sloot slot slurf smeren snavel sneeuw+bal snel snijden snor snuit sop spaar+pot
-  spaghetti spek speld spijker spinazie spons spoor sport spreeuw sprookje spuit stad stal stam stamp station steel
-  stekker stem stempel stil stip stoep stof stof+zuiger stop+licht storm streep strik stroop struik stuur surf taal
-  tablet tang tante taxi tekening televisie tellen tennis thuis tijd tik toeter tol ton tosti toveren traan tram
-  trampoline trompet tulp tunnel ui vaas vader vakantie vals varen veel vel verjaar+dag vest veter vijver vin viool
+  lama land lap lawaai lek les letter lift lijn liniaal lint loeien loep lucifer luid luik luisteren lunch maag maaien
+  macaroni magneet mais mandarijn mango markt masker matras matroos meel meer mees meester meeuw mist modder moe moeder
+  mol monster mos mosterd mouw muisje munt mus naald naam nagel+lak navel neef negen net neus+hoorn nicht nies
+  nijl+paard noten+kraker nul nummer olie+bol onweer ooievaar oom oor+bel otter oud paal padden+stoel paleis panda
+  pantoffel papegaai paprika park pasta pauw peper peper+noot perzik piano pijl pil piloot pinda pinguïn pink pit plak
+  plank plein pluim poeder poetsen pomp pompoen pony poort poppen+huis post post+bode pot+lood prik prins pruik pruim
+  pudding punt puppy put raaf race radijs radio rat reep regen+boog regen+jas reiger reis rekenen rem reus riem rietje
+  rij rijm rivier robot roeien rol rol+stoel rook room rots rug+zak ruiken ruit saai salade salto sandaal saus schaal
+  schaats schaduw schat schelp schijf schilder schild+pad schoon schoor+steen schort schouder schreeuw schrift schroef
+  schuim schuiven schuur shampoo sheriff shirt short show sinaas+appel Sinterklaas sip sirene siroop sjoel+bak sjoelen
+  sjouwen skelter ski slaap+zak slag+room slee slim slinger sloot slot slurf smeren snavel sneeuw+bal snel snijden snor
+  snuit sop spaar+pot spaghetti spek speld spijker spinazie spons spoor sport spreeuw sprookje spuit stad stal stam
+  stamp station steel stekker stem stempel stil stip stoep stof stof+zuiger stop+licht storm streep strik stroop struik
+  stuur taal tablet tang tante taxi tekening televisie tellen tennis thuis tijd tik toeter tol ton tosti toveren traan
+  tram trampoline trompet tulp tunnel ui vaas vader vakantie vals varen veel vel verjaar+dag vest veter vijver vin viool
   vlaai vlam vlecht vleer+muis vlek vleugel vlieger vloer vlot vouwen vriend vrouw vuil vuist vulkaan wafel wal+vis
   wandelen was+handje was+machine web weeg+schaal week wekker wenk+brauw wereld wesp wieg wijs wijzen winter wip+kip wol
   woord worm wrijven zaad zaag zaal zadel zak+doek zak+lamp zalf zeef zee+hond zee+leeuw zee+ster zeil zeven zieken+huis
-  zoeken zoet zolder zomer zonne+bloem zonne+bril zool zout zuur zwaan zwaar zwaard zwaluw zweet zwem+broek
+  zoeken zoet zolder zomer zonne+bloem zonne+bril zool zout zuster zuur zwaan zwaar zwaard zwaluw zweet zwem+broek
   `,
   `
   af daar dit gauw half hier ja jij jou jullie lijf mij mis na naar niet niks nog nu om op opnieuw ruw samen sluw stijf
