@@ -2,7 +2,7 @@ const expo = require('eslint-config-expo/flat');
 const unusedImports = require('eslint-plugin-unused-imports');
 
 // Top to bottom: a layer may import only from its own row and the rows under it.
-const LAYERS = [['navigators', 'screens'], ['components', 'hooks'], ['stores', 'api'], ['services'], ['domain']];
+const LAYERS = [['screens'], ['components', 'hooks'], ['stores', 'api'], ['services'], ['domain']];
 const UI_LIBRARIES = ['react', 'react-*', 'expo', 'expo-*', '@react-*/*', 'zustand', 'axios'];
 const TESTS = ['**/__tests__/**', 'e2e/**', 'jest.setup.js'];
 
@@ -16,6 +16,7 @@ const forbid = (files, group, message) => ({
       {
         patterns: [
           { group, message },
+          { group: ['@/navigators/*'], allowTypeImports: true, message: 'Only route types come from navigators.' },
           { regex: '^\\.\\./\\.\\./', message: 'Import from @/, @contract/ or @server/ instead of climbing folders.' },
           { group: ['@/design-system/*'], message: 'Import from @/design-system.' },
         ],

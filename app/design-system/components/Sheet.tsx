@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { corner, extent, gap } from '../primitives/measures';
+import { useColors } from '../semantic/SchemeContext';
+import { IconButton } from './Button';
+import { Settling } from './Settling';
+import { Text } from './Text';
+import { ToastPlace } from './ToastPlace';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  footer?: ReactNode;
+}
+
+/**
+ * A panel over the screen, open for as long as it is rendered. A tap outside does not close it, so a slip loses no
+ * typing. iOS shows one modal at a time: close a sheet before opening another.
+ */
+export function Sheet({ title, onClose, children, footer }: Props): ReactElement {
+  const colors = useColors();
+  const insets = useSafeAreaInsets();
+  const panel = { backgroundColor: colors.ground.screen, borderColor: colors.line.divider };
+  return (
+    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.shade, { backgroundColor: colors.shade }]}>
+        <View style={[styles.panel, panel, { marginTop: insets.top + gap.xl, paddingBottom: insets.bottom + gap.lg }]}>
+          <View style={styles.head}>
+            <Text kind="section" level={1} style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          <Settling style={styles.footer}>
+            <ToastPlace />
+            {footer}
+          </Settling>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: { flex: 1, justifyContent: 'flex-end', alignItems: 'center' },
+  panel: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: extent.column,
+    borderTopWidth: 1,
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', gap: gap.md, padding: gap.gutter },
+  title: { flex: 1 },
+  body: { gap: gap.lg, paddingHorizontal: gap.gutter, paddingBottom: gap.lg },
+  footer: { gap: gap.sm, paddingHorizontal: gap.gutter },
+});

@@ -1,0 +1,70 @@
+import { useEffect, useId, type ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { corner, gap } from '../primitives/measures';
+import { useColors } from '../semantic/SchemeContext';
+import { hideToast, useToasts } from '../toasts';
+import { Button, IconButton } from './Button';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const SHOWN_MS = 7000;
+
+export function ToastPlace(): ReactElement | null {
+  const id = useId();
+  const colors = useColors();
+  const toast = useToasts((state) => (state.places.at(-1) === id ? state.toast : undefined));
+
+  useEffect(() => {
+    useToasts.setState(({ places }) => ({ places: [...places, id] }));
+    return () => useToasts.setState(({ places }) => ({ places: places.filter((place) => place !== id) }));
+  }, [id]);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.failure) return;
+    const timer = setTimeout(hideToast, SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, failure, action } = toast;
+  return (
+    <View
+      role={failure ? 'alert' : 'status'}
+      style={[styles.toast, { backgroundColor: colors.ground.row, borderColor: colors.line.strong }]}
+    >
+      {failure && <Icon name="warning" tone="danger" />}
+      <Text kind="small" style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          compact
+          look="plain"
+          label={action.label}
+          onPress={() => {
+            hideToast();
+            return action.onPress();
+          }}
+        />
+      )}
+      <IconButton plain icon="close" label="Dismiss" onPress={hideToast} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.xs,
+    paddingLeft: gap.lg,
+    paddingRight: gap.xs,
+    paddingVertical: gap.xs,
+    marginBottom: gap.sm,
+    borderRadius: corner.field,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  message: { flex: 1, padding: gap.xs },
+});
