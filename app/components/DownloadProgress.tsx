@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { gap, ProgressBar, Text } from '@/design-system';
+import type { WordList } from '@/domain/records';
+import { useReadiness } from '@/stores/lists';
+
+export function DownloadProgress({ list }: { list: WordList }): ReactElement {
+  const { present } = useReadiness(list);
+  return (
+    <View style={{ gap: gap.sm }}>
+      <Text kind="small" tone="quiet">
+        Downloading “{list.title}”: {present} of {list.words.length}
+      </Text>
+      <ProgressBar label={`Downloading ${list.title}`} value={present} max={list.words.length} />
+    </View>
+  );
+}

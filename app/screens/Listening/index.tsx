@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '@/design-system';
+import type { ParentScreenProps } from '@/navigators/stacks/ParentStack/types';
+
+export function ListeningScreen({ route }: ParentScreenProps<'Listening'>): ReactElement {
+  return <ScreenFrame title={route.name} />;
+}

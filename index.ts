@@ -1,0 +1,5 @@
+import './app/services/startUp';
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+
+registerRootComponent(App);
