@@ -45,7 +45,8 @@ function clusterCost(
     const inParts = key.includes(' ') || (language === 'nl' && starterWord('nl', key)?.parts[1] !== undefined);
     return inParts || (phones[first] === 's' && !sAndStop) ? 12 : 0;
   }
-  return length + (family === 's-clusters' && !sAndStop ? 4 : 0);
+  // Under Any, therapists mean the clusters of "blue" and "tree" before those of "milk" and "arm".
+  return length + (sAndStop ? 2 : 6);
 }
 
 /** How hard a word is as a small child's example of a target. Familiar, short words with the target beside a vowel score lowest. */

@@ -18,9 +18,12 @@ const lettersOf = remember(({ key }: BankWord, language: Language): string =>
   /^[a-z]*$/.test(key) ? key : withoutAccents(withoutArticle(language, key)).replace(/[^\p{L}\p{M}\d]/gu, '') || key,
 );
 
-/** Long words are compared without their weak vowels, which the dictionary writes in two ways. */
-const soundsOf = ({ phones, syllables }: BankWord): string =>
-  syllables > 2 ? phones.join().replace(/ɪ/g, 'ə') : phones.join();
+/** A word's sounds, in a long word without the vowels after the first: spelling by ear gets those wrong. */
+function soundsOf({ phones, pattern }: BankWord): string {
+  if (phones.length < 6) return phones.join();
+  const firstVowel = pattern.indexOf('V');
+  return phones.filter((_, at) => at === firstVowel || pattern[at] === 'C').join();
+}
 
 /** One slip leaves a word's first two letters or its last two as they were, so only those neighbours need comparing. */
 const endsOf = (letters: string): string[] => [`${letters.slice(0, 2)}<`, `>${letters.slice(-2)}`];
@@ -38,6 +41,7 @@ const shelves = remember((bank: WordBank) => {
 });
 
 type Slip = 'none' | 'swap' | 'doubling' | 'length' | 'letter';
+const SHORTEST_DUTCH_TYPO = { letter: 7, length: 6, doubling: 4, swap: 3 };
 const LIKENESS = { letter: 1, length: 2, doubling: 3, swap: 3 };
 
 /** The one slip of the fingers that turns one spelling into the other, or null if it takes more. */
@@ -52,9 +56,12 @@ function slipBetween(a: string, b: string): Slip | null {
 }
 
 /** Spelt by ear ("elefant", "hont"), or as in the other country ("colour"). */
-function isRespelling(language: Language, typed: BankWord, meant: BankWord): boolean {
+function isRespelling(language: Language, typed: BankWord, meant: BankWord, slip: Slip | null): boolean {
   if (!typed.pattern || typed.pattern !== meant.pattern || soundsOf(typed) !== soundsOf(meant)) return false;
-  if (typed.grade === null) return typed.soundsFrom === 'guess' || meant.libraryWord !== null;
+  if (typed.soundsFrom === 'guess') return true;
+  if (typed.phones.join() !== meant.phones.join()) return false;
+  // A short one is more likely a word of its own: "son" beside "sun".
+  if (typed.grade === null) return language !== 'nl' && typed.key.length > 4 && slip !== null;
   return language !== 'nl' && (starterWord('en', meant.key)?.onlyIn ?? language) !== language;
 }
 
@@ -62,14 +69,16 @@ function isRespelling(language: Language, typed: BankWord, meant: BankWord): boo
  * Therapists type words that are one letter apart on purpose (cat, cap), so a slip counts only where the typed word is
  * unlikely to be a word of its own. Dutch has no dictionary to tell, so short words get the benefit of the doubt.
  */
-function isTypo(language: Language, typed: BankWord, meant: BankWord, slip: Slip): boolean {
+function isTypo(language: Language, typed: BankWord, meant: BankWord, slip: Exclude<Slip, 'none'>): boolean {
   const letters = lettersOf(typed, language);
   if (typed.grade !== null) return false;
   // The dictionary knows many misspellings as surnames.
   if (typed.soundsFrom !== 'guess') return slip === 'doubling' && language !== 'nl' && letters.length > 5;
-  if (slip === 'swap') return true;
-  if (language !== 'nl') return letters.length > 3;
-  return letters.length > (slip === 'letter' ? 5 : 4) && letters[0] === lettersOf(meant, language)[0];
+  if (language !== 'nl') return letters.length > 3 || slip === 'swap';
+  const other = lettersOf(meant, language);
+  // "jarige" is a form of "jarig".
+  if (letters[0] !== other[0] || letters.startsWith(other)) return false;
+  return letters.length >= SHORTEST_DUTCH_TYPO[slip];
 }
 
 /** How sure it is that one word was meant by the other; 0 if it was not. */
@@ -79,7 +88,7 @@ function likeness(language: Language, typed: BankWord, meant: BankWord): number 
   const slip = slipBetween(lettersOf(typed, language), lettersOf(meant, language));
   if (slip === 'none') return meant.libraryWord ? 16 : 0;
   if (typed.libraryWord) return 0;
-  if (isRespelling(language, typed, meant)) return 4;
+  if (isRespelling(language, typed, meant, slip)) return 4;
   return slip && isTypo(language, typed, meant, slip) ? LIKENESS[slip] : 0;
 }
 

@@ -1,5 +1,5 @@
-import { wordStems } from '@/domain/sounds';
-import type { Language } from '@contract/sounds';
+import { isClusterFamily, wordStems } from '@/domain/sounds';
+import type { Language, Position } from '@contract/sounds';
 import { wordKey } from '@contract/text';
 import { POOR_EXAMPLE } from './difficulty';
 import { findWords } from './findWords';
@@ -31,6 +31,7 @@ const HAD = 15;
 const REPEATED_VOWEL = 3;
 const REPEATED_CLUSTER = 3;
 const PART_OF_ANOTHER = 5;
+const REPEATED_PLACE = 2;
 
 interface Traits {
   word: BankWord;
@@ -38,6 +39,7 @@ interface Traits {
   stems: string[];
   vowel: string | undefined;
   cluster: string | null;
+  place: Position;
 }
 
 function traitsOf(language: Language, { word, marked }: Pick<FoundWord, 'word' | 'marked'>): Traits {
@@ -51,6 +53,7 @@ function traitsOf(language: Language, { word, marked }: Pick<FoundWord, 'word' |
     stems: wordStems(language, word.key),
     vowel: phones[opensWord ? pattern.indexOf('V') : pattern.lastIndexOf('V', at)],
     cluster: isCluster ? marked.map((index) => phones[index]).join('') : null,
+    place: opensWord ? 'initial' : pattern.includes('V', at) ? 'medial' : 'final',
   };
 }
 
@@ -85,12 +88,17 @@ export function pickForMe(bank: WordBank, query: WordQuery, options: PickOptions
 
   const kept = keep.map((text) => traitsOf(bank.language, { word: lookUpWord(bank, text), marked: [] }));
   const picked: Traits[] = [];
+  // Under Any, a consonant should be heard at the start, in the middle and at the end.
+  const samePlace = query.target.position === 'any' && !isClusterFamily(query.target.sound) ? REPEATED_PLACE : 0;
   while (picked.length < count) {
     let [best, lowest]: [Traits | null, number] = [null, Infinity];
     for (const entry of pool) {
       if (entry.cost >= lowest) break;
       const traits = (entry.traits ??= traitsOf(bank.language, entry.found));
-      const cost = picked.reduce((sum, other) => sum + clash(traits, other), entry.cost);
+      const cost = picked.reduce(
+        (sum, other) => sum + clash(traits, other) + (other.place === traits.place ? samePlace : 0),
+        entry.cost,
+      );
       if (cost < lowest && !kept.some((other) => clash(traits, other) === Infinity)) [best, lowest] = [traits, cost];
     }
     if (!best) break;

@@ -48,6 +48,16 @@ test('s-clusters are varied', () => {
   expect(new Set(words.map(({ phones }) => phones[1]))).toEqual(new Set('p t k m n l w'.split(' ')));
 });
 
+test('under Any a consonant comes in every position, and r-clusters open their words', () => {
+  const bank = bankOf('en-US');
+  const { words } = pickForMe(bank, { target: at('any', 'k') });
+  for (const position of ['initial', 'medial', 'final']) {
+    expect(words.filter((word) => markTarget(word, at(position, 'k'))).length).toBeGreaterThanOrEqual(2);
+  }
+  const clusters = pickForMe(bank, { target: at('any', 'r-clusters') }).words;
+  expect(clusters.filter((word) => markTarget(word, at('initial', 'r-clusters'))).length).toBeGreaterThanOrEqual(10);
+});
+
 test('keeps to the filters', () => {
   const { words } = pickForMe(bankOf('en-US'), { ...K, filters: { ...NO_FILTERS, without: ['t', 'd'] } });
   expect(words).toHaveLength(12);
