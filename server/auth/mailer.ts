@@ -12,10 +12,13 @@ export function terminalMailer(print: (line: string) => void): Mailer {
 }
 
 export function smtpMailer(url: string, from: string): Mailer {
+  const onThisMachine = isLoopback(new URL(url).hostname.replace(/^\[|\]$/g, ''));
   const transport = createTransport({
     url,
     // Codes and the SMTP password never cross a network in the clear.
-    requireTLS: !isLoopback(new URL(url).hostname.replace(/^\[|\]$/g, '')),
+    requireTLS: !onThisMachine,
+    // A local relay offers a self-signed certificate, which could only fail.
+    ignoreTLS: onThisMachine,
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,
     socketTimeout: 20_000,

@@ -6,9 +6,8 @@ const CLIP = 'references clips deferrable initially deferred';
 const GRANT = `child_id text references children on delete cascade,
   list_id text references lists on delete cascade, expires_at bigint`;
 
-/** Append to change the schema. A released migration is never edited. */
-export const MIGRATIONS: ((engine: Engine) => string[])[] = [
-  (engine) => [
+function firstRelease(engine: Engine): string[] {
+  return [
     `create table counters (key text primary key, hits text not null, blocked_until bigint not null,
       expires_at bigint not null)`,
 
@@ -60,5 +59,8 @@ export const MIGRATIONS: ((engine: Engine) => string[])[] = [
       seq bigint not null, updated_at text not null, updated_by text not null, size integer not null,
       body text not null, primary key (group_key, record_id, kind))`,
     'create index blobs_in_order on blobs (group_key, seq, size)',
-  ],
-];
+  ];
+}
+
+/** Append to change the schema. A released migration is never edited. */
+export const MIGRATIONS = [firstRelease];

@@ -23,6 +23,7 @@ export const libraryRoutes: Routes = (api, context) => {
       .select(['id', 'sha256', 'bytes'])
       .where('therapist_id', '=', therapistId)
       .where('unused_since', 'is', null)
+      .orderBy('id')
       .execute();
     return sendJson(reply, `{"words":${jsonArray(words)},"clips":${JSON.stringify(clips)}}`);
   });

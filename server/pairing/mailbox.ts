@@ -82,7 +82,10 @@ export async function joinMailbox(
   const mailbox = await enterCode(context, { deviceId: body.deviceId, network }, async (trx) => {
     const earlier = await find(trx, tokenHash);
     if (earlier) {
-      const isRetry = earlier.code === body.code && exchangeIn(earlier).joinerKey === body.publicKey;
+      const isRetry =
+        earlier.joiner_hash === tokenHash &&
+        earlier.code === body.code &&
+        exchangeIn(earlier).joinerKey === body.publicKey;
       return isRetry ? earlier : burn(trx, tokenHash);
     }
     const taken = await trx
