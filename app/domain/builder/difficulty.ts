@@ -49,7 +49,7 @@ function clusterCost(
   return length + (sAndStop ? 2 : 6);
 }
 
-/** How hard a word is as a small child's example of a target. Familiar, short words with the target beside a vowel score lowest. */
+/** Scores a word as a small child's example of a target: lowest if familiar, short, and the target is by a vowel. */
 export function difficultyFor(
   language: Language,
   { sound, position }: Target,

@@ -9,7 +9,7 @@ import type { BankWord, WordBank } from './wordBank';
 
 export const PICK_COUNT = 12;
 
-export interface PickOptions {
+interface PickOptions {
   /** `offered` from the last press, to get other words. Start afresh when the target changes. */
   offered?: readonly string[];
   /** Words that the child has had before. They come after the others, recorded and unrecorded alike. */

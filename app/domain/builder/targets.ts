@@ -14,7 +14,7 @@ export function markTarget(word: BankWord, { sound, position }: Target): readonl
 }
 
 /** Every sound that the word is an example of in this position. */
-export const soundsIn = remember((word: BankWord, position: Position): string[] => {
+const soundsIn = remember((word: BankWord, position: Position): string[] => {
   const { phones, pattern, ownSounds } = word;
   const sounds = phones.filter(
     (phone, at) =>

@@ -30,13 +30,12 @@ describe('American English', () => {
     expect(pronounce('en-US', 'wind up').alternatives).toEqual([['w', 'aɪ', 'n', 'd', 'ʌ', 'p']]);
   });
 
-  test.each(rows(`wug=wʌg phib=fɪb knupe=nup wrill=rɪl chig=tʃɪg thabe=θeɪb zibs=zɪbz Zaza's=zæzəz st=st`))(
-    'guesses that %s is /%s/, and says so',
-    (word, ipa) => {
-      expect(say('en-US', word)).toBe(ipa);
-      expect(pronounce('en-US', word).guessed).toBe(true);
-    },
-  );
+  test.each(
+    rows(`wug=wʌg zye=zaɪ gwose=gwoʊz phib=fɪb knupe=nup wrill=rɪl chig=tʃɪg thabe=θeɪb zibs=zɪbz Zaza's=zæzəz st=st`),
+  )('guesses that %s is /%s/, and says so', (word, ipa) => {
+    expect(say('en-US', word)).toBe(ipa);
+    expect(pronounce('en-US', word).guessed).toBe(true);
+  });
 });
 
 describe('British English', () => {

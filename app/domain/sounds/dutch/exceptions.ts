@@ -6,27 +6,26 @@ import { once, table } from '../table';
  */
 export const dutchExceptions = once(() =>
   table(`
-  de=də het=hɛt,ət een=ən,eːn je=jə we=ʋə ze=zə me=mə te=tə ge=xə er=ɛr
-  agent=aːxɛnt ambulance=ɑmbylɑnsə baby=beːbi ballet=bɑlɛt barbecue=bɑrbəkju beige=bɛːʒə bingo=bɪŋgoː bowlen=boːlə
-  broccoli=brɔkoːli buggy=bʏgi bureau=byroː cadeau=kaːdoː café=kɑfeː cake=keːk camping=kɛmpɪŋ cape=keːp caravan=kɛrəvɛn
-  champignon=ʃɑmpijɔn chauffeur=ʃoːføːr chimpansee=ʃɪmpɑnseː chips=ʃɪps,tʃɪps chip=tʃɪp clown=klɑun computer=kɔmpjutər
-  cool=kul cornflakes=kɔrnfleːks cowboy=kɔjbɔj cracker=krɛkər crèche=krɛʃ crème=krɛːm croissant=krʋɑsɑn cupcake=kʏpkeːk
-  dinosaurus=dinoːsɑurʏs donut=doːnʏt douche=duʃ drone=droːn erwt=ɛrt erwten=ɛrtə etui=eːtʋi flat=flɛt game=geːm gamen=geːmə
-  garage=xaːraːʒə gel=dʒɛl giraf=ʒirɑf,xirɑf giraffe=ʒirɑf,xirɑf goal=goːl gym=xɪm hamburger=hɑmbʏrxər hockey=hɔki
-  horloge=hɔrloːʒə hotel=hoːtɛl jack=jɛk jam=ʃɛm,ʒɛm jeans=dʒins jeep=dʒip joggen=dʒɔgə jungle=dʒʏŋgəl jus=ʒy keeper=kipər
-  ketchup=kɛtʃʏp lasagne=laːzɑnjə laptop=lɛptɔp logeren=loːʒeːrə lunch=lʏnʃ mais=mɑjs maïs=maːɪs mango=mɑŋgoː
-  machine=maːʃinə mayonaise=maːjoːnɛːzə milkshake=mɪlkʃeːk misschien=mɪsxin model=moːdɛl muffin=mʏfɪn
-  parachute=paːraːʃyt pinguïn=pɪŋgʋɪn pizza=pitsaː plafond=plaːfɔn politie=poːlitsi pony=pɔni portemonnee=pɔrtəmɔneː
+  agent=aːxɛnt alsjeblieft=ɑlʃəblift ambulance=ɑmbylɑnsə ananas=ɑnaːnɑs baby=beːbi ballet=bɑlɛt barbecue=bɑrbəkju
+  beige=bɛːʒə bingo=bɪŋgoː boerderij=burdərɛi bowlen=boːlə broccoli=brɔkoːli buggy=bʏgi bureau=byroː cadeau=kaːdoː
+  café=kɑfeː cake=keːk camping=kɛmpɪŋ cape=keːp caravan=kɛrəvɛn champignon=ʃɑmpijɔn chauffeur=ʃoːføːr
+  chimpansee=ʃɪmpɑnseː chip=tʃɪp chips=ʃɪps,tʃɪps clown=klɑun computer=kɔmpjutər cool=kul cornflakes=kɔrnfleːks
+  cowboy=kɔjbɔj cracker=krɛkər croissant=krʋɑsɑn crèche=krɛʃ crème=krɛːm cupcake=kʏpkeːk dankjewel=dɑŋkjəʋɛl de=də
+  dinosaurus=dinoːsɑurʏs diploma=diploːmaː donut=doːnʏt douche=duʃ douchen=duʃə drone=droːn duplo=dyploː een=ən,eːn
+  eieren=ɛi.ərə elektrisch=eːlɛktris er=ɛr erwt=ɛrt erwten=ɛrtə etui=eːtʋi flamingo=flaːmɪŋgoː flat=flɛt
+  frikandel=frikɑndɛl game=geːm gamen=geːmə garage=xaːraːʒə ge=xə gel=dʒɛl giraf=ʒirɑf,xirɑf giraffe=ʒirɑf,xirɑf
+  goal=goːl grill=grɪl gym=xɪm hagedis=haːxədɪs hamburger=hɑmbʏrxər het=hɛt,ət hockey=hɔki hoodie=hudi horloge=hɔrloːʒə
+  hotel=hoːtɛl ipad=ɑjpɛt jack=jɛk jam=ʒɛm,ʃɛm je=jə jeans=dʒins jeep=dʒip joggen=dʒɔgə jungle=dʒʏŋgəl jus=ʒy
+  kameleon=kaːmeːleːjɔn kangoeroe=kɑŋxuru karamel=kaːraːmɛl keeper=kipər ketchup=kɛtʃʏp laptop=lɛptɔp lasagne=laːzɑnjə
+  lego=leːxoː libel=libɛl logeren=loːʒeːrə lunch=lʏnʃ machine=maːʃinə mais=mɑjs mama=mɑmaː mango=mɑŋgoː
+  mayonaise=maːjoːnɛːzə maïs=maːɪs me=mə meloen=məlun meneer=məneːr milkshake=mɪlkʃeːk misschien=mɪsxin model=moːdɛl
+  mosterd=mɔstərt muffin=mʏfɪn negentig=neːxəntəx nutella=nytɛlaː papa=pɑpaː parachute=paːraːʃyt paraplu=paːraːply
+  pinguïn=pɪŋgʋɪn pizza=pitsaː pizzeria=pitsərijaː plafond=plaːfɔn politie=poːlitsi pony=pɔni portemonnee=pɔrtəmɔneː
   prinses=prɪnsɛs puzzel=pʏzəl pyjama=pijaːmaː quiche=kiʃ race=reːs racen=reːsə restaurant=rɛstoːrɑnt robot=roːbɔt
-  roze=rɔzə scooter=skutər shampoo=ʃɑmpoː sheriff=ʃɛrɪf shirt=ʃʏrt show=ʃoː skate=skeːt skateboard=skeːtbɔrt
-  skeeler=skilər smoothie=smuti snack=snɛk spaghetti=spaːgɛti station=staːʃɔn sticker=stɪkər tablet=tɛblət,taːblɛt
-  tank=tɛŋk team=tim teddy=tɛdi toilet=tʋaːlɛt tram=trɛm,trɑm trampoline=trɑmpoːlinə tv=teːveː wc=ʋeːseː yoga=joːxaː
-  meloen=məlun sinterklaas=sɪntərklaːs wereld=ʋeːrəlt toveren=toːvərə vakantie=vaːkɑnsi paraplu=paːraːply
-  mosterd=mɔstərt duplo=dyploː één=eːn diploma=diploːmaː lego=leːxoː ipad=ɑjpɛt hoodie=hudi nutella=nytɛlaː
-  eieren=ɛi.ərə tevreden=təvreːdə meneer=məneːr libel=libɛl skelet=skəlɛt elektrisch=eːlɛktris dankjewel=dɑŋkjəʋɛl
-  alsjeblieft=ɑlʃəblift hagedis=haːxədɪs kameleon=kaːmeːleːjɔn douchen=duʃə pizzeria=pitsərijaː tennis=tɛnəs
-  karamel=kaːraːmɛl frikandel=frikɑndɛl boerderij=burdərɛi stopcontact=stɔpkɔntɑkt
-  grill=grɪl zeventig=zeːvəntəx negentig=neːxəntəx
-  yoghurt=jɔxərt mama=mɑmaː papa=pɑpaː kangoeroe=kɑŋxuru flamingo=flaːmɪŋgoː ananas=ɑnaːnɑs televisie=teːləvizi
+  roze=rɔzə scooter=skutər shampoo=ʃɑmpoː sheriff=ʃɛrɪf shirt=ʃʏrt show=ʃoː sinterklaas=sɪntərklaːs skate=skeːt
+  skateboard=skeːtbɔrt skeeler=skilər skelet=skəlɛt smoothie=smuti snack=snɛk spaghetti=spaːgɛti station=staːʃɔn
+  sticker=stɪkər stopcontact=stɔpkɔntɑkt tablet=tɛblət,taːblɛt tank=tɛŋk te=tə team=tim teddy=tɛdi televisie=teːləvizi
+  tennis=tɛnəs tevreden=təvreːdə toilet=tʋaːlɛt toveren=toːvərə tram=trɛm,trɑm trampoline=trɑmpoːlinə tv=teːveː
+  vakantie=vaːkɑnsi wc=ʋeːseː we=ʋə wereld=ʋeːrəlt yoga=joːxaː yoghurt=jɔxərt ze=zə zeventig=zeːvəntəx één=eːn
   `),
 );

@@ -1,5 +1,5 @@
 // The dictionary is American. British vowels that American English merged are told apart again by their spelling.
-import { table } from '../table';
+import { items, table } from '../table';
 import { americanPhone } from './american';
 import type { Arpabet } from './dictionary';
 
@@ -22,8 +22,14 @@ function vowelLetterStarts(word: string, count: number): number[] {
   return starts;
 }
 
-const BATH_WORDS =
-  /after|^ask|answer|aunt|basket|bath|blast|branch|cal[fv]|can't|cast|chan[ct]|clas[ps](?!ic)|[cdr]r?aft|[dfg][lr]?anc(?!y|i[ef])|disaster|[sx]ample|fast|flask|[gr]asp|giraffe|g[lr]ass|graph$|hal[fv]|^last|laugh|mask|mast|nasty|pass(?!e[n]|a|i[ov])|past(?![aer])|^path|plant|plaster|rascal|rather|staff|task|vast|[m]mand/;
+/** Words, and parts of words, whose "a" is long in the south of England. */
+const BATH_WORDS = new RegExp(
+  items(`after ^ask answer aunt basket bath blast branch cal[fv] can't cast chan[ct] clas[ps](?!ic) command craft danc
+    demand disaster draft fast flask france gasp giraffe glanc glass graph$ grass hal[fv] ^last laugh mask mast nasty
+    pass(?!en|a|i[ov]) past(?![aer]) ^path plant plaster pranc ^raft rascal rasp rather [sx]ample staff task vast`).join(
+    '|',
+  ),
+);
 const BEFORE_DROPPED_R = table('AA=ɑː AO=ɔː OW=ɔː IH=ɪə IY=ɪə EH=ɛə EY=ɛə AE=ɛə UH=ʊə UW=ʊə');
 const LONG = table('IY=iː UW=uː OW=əʊ ER=ɜː');
 
