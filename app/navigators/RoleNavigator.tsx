@@ -3,6 +3,7 @@ import { lazy, Suspense, useContext, useEffect, type ReactElement } from 'react'
 import { SchemeContext, schemes, Spinner } from '@/design-system';
 import { FirstLaunchScreen } from '@/screens/FirstLaunch';
 import { onBrowserBack } from '@/services/backButton';
+import { keepOfflineCopy } from '@/services/offlineCopy';
 import { role } from '@/stores/preferences';
 import { ParentStack } from './stacks/ParentStack';
 
@@ -22,6 +23,7 @@ export function RoleNavigator(): ReactElement {
   const chosen = role.use();
   const scheme = useContext(SchemeContext);
   useEffect(() => onBrowserBack(goBack), []);
+  useEffect(() => chosen && keepOfflineCopy(chosen), [chosen]);
   if (!chosen) return <FirstLaunchScreen />;
 
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;

@@ -1,3 +1,13 @@
 import { execSync } from 'node:child_process';
+import { compressFiles } from './compress';
+import { writeServiceWorkers } from './serviceWorkers';
 
-execSync('npx expo export --platform web --output-dir dist/web', { stdio: 'inherit' });
+const FOLDER = 'dist/web';
+
+async function build(): Promise<void> {
+  execSync(`npx expo export --platform web --output-dir ${FOLDER}`, { stdio: 'inherit' });
+  await writeServiceWorkers(FOLDER);
+  await compressFiles(FOLDER);
+}
+
+void build();

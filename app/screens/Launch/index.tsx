@@ -1,25 +1,22 @@
 import { loadAsync } from 'expo-font';
 import { hide } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Button, FONT_FILES, messageOf, ScreenFrame } from '@/design-system';
+import { Button, FONT_FILES, ScreenFrame } from '@/design-system';
 import { becomeSoleWriter } from '@/services/soleWriter';
 import { loadForLaunch } from '@/stores/launch';
+import { CouldNotOpen, Rescue } from './Rescue';
 
 type Stage =
-  | { name: 'opening' | 'open' }
-  | { name: 'elsewhere'; takeOver: () => void }
-  | { name: 'failed'; message: string; retry: () => void };
+  { name: 'opening' | 'open' } | { name: 'elsewhere'; takeOver: () => void } | { name: 'failed'; error: unknown };
 
 function launch(show: (stage: Stage) => void): void {
   // The app is still usable in the system's typeface.
   const fonts = loadAsync(FONT_FILES).catch(() => undefined);
   const soleWriter = becomeSoleWriter((takeOver) => show({ name: 'elsewhere', takeOver }));
-  const open = (): void =>
-    void Promise.all([fonts, soleWriter.then(loadForLaunch)]).then(
-      () => show({ name: 'open' }),
-      (error: unknown) => show({ name: 'failed', message: messageOf(error), retry: open }),
-    );
-  open();
+  Promise.all([fonts, soleWriter.then(loadForLaunch)]).then(
+    () => show({ name: 'open' }),
+    (error: unknown) => show({ name: 'failed', error }),
+  );
 }
 
 /** Shows its children once the stored records are in memory. */
@@ -34,7 +31,7 @@ export function Launch({ children }: { children: ReactNode }): ReactElement | nu
     case 'opening':
       return null;
     case 'open':
-      return <>{children}</>;
+      return <Rescue>{children}</Rescue>;
     case 'elsewhere':
       return (
         <ScreenFrame
@@ -45,13 +42,6 @@ export function Launch({ children }: { children: ReactNode }): ReactElement | nu
         />
       );
     case 'failed':
-      return (
-        <ScreenFrame
-          root
-          title="The app could not open"
-          intro={`Nothing has been changed. ${stage.message}`}
-          footer={<Button label="Try again" onPress={stage.retry} />}
-        />
-      );
+      return <CouldNotOpen error={stage.error} />;
   }
 }
