@@ -25,20 +25,41 @@ function soundsOf({ phones, pattern }: BankWord): string {
   return phones.filter((_, at) => at === firstVowel || pattern[at] === 'C').join();
 }
 
-/** One slip leaves a word's first two letters or its last two as they were, so only those neighbours need comparing. */
-const endsOf = (letters: string): string[] => [`${letters.slice(0, 2)}<`, `>${letters.slice(-2)}`];
-
-/** The words by either end and their length, and by their sounds. */
-const shelves = remember((bank: WordBank) => {
-  const index = new Map<string, BankWord[]>();
-  const file = (name: string, word: BankWord): unknown => index.get(name)?.push(word) ?? index.set(name, [word]);
-  bank.words.forEach((word) => {
-    const letters = lettersOf(word, bank.language);
-    endsOf(letters).forEach((end) => file(end + letters.length, word));
-    if (word.phones.length) file(soundsOf(word), word);
+function groupBy<Name>(words: readonly BankWord[], nameOf: (word: BankWord) => Name): Map<Name, BankWord[]> {
+  const groups = new Map<Name, BankWord[]>();
+  words.forEach((word) => {
+    const name = nameOf(word);
+    if (!groups.get(name)?.push(word)) groups.set(name, [word]);
   });
-  return index;
-});
+  return groups;
+}
+
+// The words are sorted roughly at once, and finely only where typing leads, so that no keystroke pays for it all.
+const byLength = remember(({ words, language }: WordBank) =>
+  groupBy(words, (word) => lettersOf(word, language).length),
+);
+const byPattern = remember(({ words }: WordBank) => groupBy(words, (word) => word.pattern));
+const bySounds = remember((words: BankWord[]) => groupBy(words, soundsOf));
+const byEnds = remember((words: BankWord[], language: Language) => ({
+  starting: groupBy(words, (word) => lettersOf(word, language).slice(0, 2)),
+  ending: groupBy(words, (word) => lettersOf(word, language).slice(-2)),
+}));
+
+/** The words worth comparing: those that sound the same, and those that one slip could lead to. */
+function neighboursOf(bank: WordBank, typed: BankWord): BankWord[] {
+  const letters = lettersOf(typed, bank.language);
+  const samePattern = byPattern(bank).get(typed.pattern);
+  const groups = [samePattern && bySounds(samePattern).get(soundsOf(typed))];
+  for (let length = letters.length - 1; length <= letters.length + 1; length++) {
+    const words = byLength(bank).get(length);
+    if (!words) continue;
+    // One slip leaves the first two letters or the last two as they were, unless it swaps the middle of a short word.
+    const { starting, ending } = byEnds(words, bank.language);
+    groups.push(starting.get(letters.slice(0, 2)), ending.get(letters.slice(-2)));
+    if (letters.length < 5) groups.push(starting.get(letters.charAt(0) + letters.charAt(2)));
+  }
+  return groups.flatMap((group) => group ?? []);
+}
 
 type Slip = 'none' | 'swap' | 'doubling' | 'length' | 'letter';
 const SHORTEST_DUTCH_TYPO = { letter: 7, length: 6, doubling: 4, swap: 3 };
@@ -94,21 +115,12 @@ function likeness(language: Language, typed: BankWord, meant: BankWord): number 
 
 function nearMissOf(bank: WordBank, typed: BankWord): BankWord | null {
   if (typed.recorded) return null;
-  const index = shelves(bank);
-  const letters = lettersOf(typed, bank.language);
   let [best, highest]: [BankWord | null, number] = [null, 0];
-  const consider = (word: BankWord): void => {
+  neighboursOf(bank, typed).forEach((word) => {
     const alike = likeness(bank.language, typed, word);
     const merit = alike && alike + (word.recorded ? 8 : word.libraryWord ? 4 : 0);
     if (merit > highest) [best, highest] = [word, merit];
-  };
-  // Swapping the second and third letters of a short word changes both of its ends.
-  const swapped = letters.length < 5 ? [`${letters.charAt(0)}${letters.charAt(2)}<`] : [];
-  for (const end of [...endsOf(letters), ...swapped]) {
-    for (let length = letters.length - 1; length <= letters.length + 1; length++)
-      index.get(end + length)?.forEach(consider);
-  }
-  index.get(soundsOf(typed))?.forEach(consider);
+  });
   return best;
 }
 
