@@ -17,10 +17,13 @@ export const openPairingBodySchema = z.object({ commitment: keySchema });
 export type OpenPairingBody = z.infer<typeof openPairingBodySchema>;
 
 /** POST /pairing/join, under the same lock-out as other codes. Only the first joiner gets in. */
-export const joinPairingBodySchema = z.object({ code: codeSchema, deviceId: deviceIdSchema, publicKey: keySchema });
+export const joinPairingBodySchema = z.object({ code: codeSchema, deviceId: deviceIdSchema });
 export type JoinPairingBody = z.infer<typeof joinPairingBodySchema>;
 
-/** POST /pairing/reveal: the host, once somebody has joined. */
+/**
+ * POST /pairing/reveal: first the joiner, then the host. The joiner sends its key only once it holds the commitment,
+ * or a dishonest server could search for a host key that gives the same six digits.
+ */
 export const revealBodySchema = z.object({ publicKey: keySchema });
 export type RevealBody = z.infer<typeof revealBodySchema>;
 

@@ -27,9 +27,9 @@ export async function everyRoute(server) {
   const [host, joiner] = [randomToken(), randomToken()];
   const [asHost, asJoiner] = [caller(server.url, host), caller(server.url, joiner)];
   const { code } = await ok(asHost('POST /pairing', { commitment: PRIVATE }));
-  const joining = { code, deviceId: 'tablet', publicKey: 'joinerKey' };
+  const joining = { code, deviceId: 'tablet' };
   await ok(asJoiner('POST /pairing/join', joining));
-  await ok(asHost('POST /pairing/reveal', { publicKey: 'hostKey' }));
+  for (const side of [asJoiner, asHost]) await ok(side('POST /pairing/reveal', { publicKey: 'key' }));
   for (const side of [asHost, asJoiner]) await ok(side('POST /pairing/confirm'));
   const email = 'asked@example.org';
   await ok(caller(server.url)('POST /auth/request-code', { email }));
@@ -77,7 +77,7 @@ export async function everyRoute(server) {
     'POST /pairing': [undefined, { commitment: 'hash' }],
     'POST /pairing/join': [undefined, joining],
     'GET /pairing': [],
-    'POST /pairing/reveal': [undefined, { publicKey: 'hostKey' }],
+    'POST /pairing/reveal': [undefined, { publicKey: 'key' }],
     'POST /pairing/confirm': [],
     'POST /pairing/secret': [undefined, { ciphertext: 'sealed', nonce: 'nonce' }],
     'DELETE /pairing': [],

@@ -81,14 +81,9 @@ export async function joinMailbox(
   const now = context.now();
   const mailbox = await enterCode(context, { deviceId: body.deviceId, network }, async (trx) => {
     const earlier = await find(trx, tokenHash);
-    if (earlier) {
-      const isRetry =
-        earlier.joiner_hash === tokenHash &&
-        earlier.code === body.code &&
-        exchangeIn(earlier).joinerKey === body.publicKey;
-      return isRetry ? earlier : burn(trx, tokenHash);
-    }
-    const taken = await trx
+    if (earlier)
+      return earlier.joiner_hash === tokenHash && earlier.code === body.code ? earlier : burn(trx, tokenHash);
+    return trx
       .updateTable('pairings')
       .set({ joiner_hash: tokenHash })
       .where('code', '=', body.code)
@@ -96,15 +91,8 @@ export async function joinMailbox(
       .where('expires_at', '>', now)
       .returningAll()
       .executeTakeFirst();
-    return taken && save(trx, taken, { ...exchangeIn(taken), joinerKey: body.publicKey });
   });
   return stateOf(mailbox, now);
-}
-
-async function save(trx: Db, mailbox: Mailbox, exchange: Exchange): Promise<Mailbox> {
-  const body = JSON.stringify(exchange);
-  await trx.updateTable('pairings').set({ body }).where('code', '=', mailbox.code).execute();
-  return { ...mailbox, body };
 }
 
 export async function takeStep({ db, now }: Context, tokenHash: string, step: Step): Promise<PairingState> {
@@ -118,7 +106,13 @@ export async function takeStep({ db, now }: Context, tokenHash: string, step: St
       .executeTakeFirst();
     if (!held) return undefined;
     const next = step(exchangeIn(held), held.host_hash === tokenHash ? 'host' : 'joiner');
-    return next ? save(trx, held, next) : burn(trx, tokenHash);
+    if (!next) return burn(trx, tokenHash);
+    return trx
+      .updateTable('pairings')
+      .set({ body: JSON.stringify(next) })
+      .where('code', '=', held.code)
+      .returningAll()
+      .executeTakeFirst();
   });
   return stateOf(mailbox, now());
 }

@@ -19,11 +19,12 @@ const unsetOrSame = <T>(held: T | null, sent: T): boolean =>
   held === null || JSON.stringify(held) === JSON.stringify(sent);
 
 export const reveal =
-  (hostKey: string): Step =>
-  (exchange, side) =>
-    side === 'host' && exchange.joinerKey && unsetOrSame(exchange.hostKey, hostKey)
-      ? { ...exchange, hostKey }
-      : undefined;
+  (key: string): Step =>
+  (exchange, side) => {
+    const field = `${side}Key` as const;
+    const inTurn = side === 'joiner' || exchange.joinerKey !== null;
+    return inTurn && unsetOrSame(exchange[field], key) ? { ...exchange, [field]: key } : undefined;
+  };
 
 export const confirm: Step = (exchange, side) =>
   exchange.hostKey ? { ...exchange, [`${side}Confirmed`]: true } : undefined;

@@ -47,9 +47,7 @@ onEachEngine('code entry', (engine) => {
 
   test('pairing codes share the lock-out', async () => {
     const join = () =>
-      outcome(
-        caller(server.url, randomToken())('POST /pairing/join', { code: WRONG, deviceId: 'phone', publicKey: 'AA' }),
-      );
+      outcome(caller(server.url, randomToken())('POST /pairing/join', { code: WRONG, deviceId: 'phone' }));
     await guess(3);
     expect(await guess(3, join)).toEqual({ code_invalid: 2, code_entry_locked: 1 });
   });

@@ -40,7 +40,7 @@ onEachEngine('the library', (engine) => {
       therapist.call(`PUT /lists/${randomUUID()}`, draftBody(['Bed', 'key'], { language: 'en-GB' })),
     );
     const dutch = await ok(therapist.call(`PUT /lists/${randomUUID()}`, draftBody(['bed'], { language: 'nl' })));
-    for (const _retry of [1, 2]) await ok(therapist.call(`DELETE /library/${word.id}`));
+    for (let tries = 0; tries < 2; tries++) await ok(therapist.call(`DELETE /library/${word.id}`));
 
     expect(await words()).toEqual([]);
     const { lists } = await ok(therapist.call('GET /lists'));

@@ -10,10 +10,9 @@ const SECRET = { ciphertext: 'sealed', nonce: 'nonce' };
 onEachEngine('the pairing mailbox', (engine) => {
   let server, host, joiner, code;
   const device = () => caller(server.url, randomToken());
-  const join = (call = joiner, publicKey = 'joinerKey') =>
-    call('POST /pairing/join', { code, deviceId: randomUUID(), publicKey });
+  const join = (call = joiner) => call('POST /pairing/join', { code, deviceId: randomUUID() });
   const STEPS = [
-    () => join(),
+    () => join().then(() => joiner('POST /pairing/reveal', { publicKey: 'joinerKey' })),
     () => host('POST /pairing/reveal', { publicKey: 'hostKey' }),
     () => host('POST /pairing/confirm'),
     () => joiner('POST /pairing/confirm'),
@@ -62,8 +61,8 @@ onEachEngine('the pairing mailbox', (engine) => {
     ['a reveal before anybody joined', 0, STEPS[1]],
     ['another commitment', 1, () => host('POST /pairing', { commitment: 'other' })],
     ['a confirmation before the reveal', 1, STEPS[3]],
-    ['a reveal by the joiner', 1, () => joiner('POST /pairing/reveal', { publicKey: 'hostKey' })],
-    ['another key from the joiner', 2, () => join(joiner, 'other')],
+    ['a reveal by the host before the joiner’s', 0, () => join().then(STEPS[1])],
+    ['another key from the joiner', 2, () => joiner('POST /pairing/reveal', { publicKey: 'other' })],
     ['another key from the host', 2, () => host('POST /pairing/reveal', { publicKey: 'other' })],
     ['a secret before the joiner confirmed', 3, STEPS[4]],
     ['a secret from the joiner', 4, () => joiner('POST /pairing/secret', SECRET)],

@@ -127,7 +127,7 @@ onEachEngine('family sync', (engine) => {
 
   test('ending a group deletes its blobs for good and tells every device', async () => {
     await group.put([blob()]);
-    for (const _retry of [1, 2]) await ok(group.end());
+    for (let tries = 0; tries < 2; tries++) await ok(group.end());
     expect([await tryRead(), await tryPut([blob()]), await outcome(group.create())]).toEqual(
       times(3, () => 'group_ended'),
     );
