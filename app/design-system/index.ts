@@ -1,6 +1,7 @@
 export { Button, IconButton } from './components/Button';
 export { Chip } from './components/Chip';
 export { confirm, Confirmation } from './components/Confirmation';
+export { TapShield } from './components/Dock';
 export { Banner, EmptyState, ProgressBar, Spinner } from './components/feedback';
 export { FloatingTabs } from './components/FloatingTabs';
 export { Icon, type IconName } from './components/Icon';
@@ -12,6 +13,7 @@ export { Sheet } from './components/Sheet';
 export { SwitchRow } from './components/SwitchRow';
 export { Text } from './components/Text';
 export { TextField } from './components/TextField';
+export { TimeField } from './components/TimeField';
 export { Touchable } from './components/Touchable';
 export { corner, extent, gap, timing } from './primitives/measures';
 export { FONT_FILES } from './primitives/type';

@@ -6,8 +6,7 @@ export interface Toast {
   action?: { label: string; onPress: () => unknown };
 }
 
-/** `places` are the screens and sheets that can show a toast. The last one is on top. */
-export const useToasts = create<{ toast?: Toast; places: string[] }>(() => ({ places: [] }));
+export const useToasts = create<{ toast?: Toast }>(() => ({}));
 
 export function showToast(message: string, action?: Toast['action']): void {
   useToasts.setState({ toast: { message, action } });

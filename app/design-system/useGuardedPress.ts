@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { showFailure } from './toasts';
+import { hideToast, showFailure, useToasts, type Toast } from './toasts';
 
 export type PressHandler = () => unknown;
 
@@ -10,18 +10,26 @@ export function useGuardedPress(handler: PressHandler): { press: () => void; bus
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
 
+  const lastFailure = useRef<Toast>(undefined);
+
+  const fail = (error: unknown): void => {
+    showFailure(error);
+    lastFailure.current = useToasts.getState().toast;
+  };
+
   const press = (): void => {
     if (running.current) return;
+    if (lastFailure.current && useToasts.getState().toast === lastFailure.current) hideToast();
     let result: unknown;
     try {
       result = handler();
     } catch (error) {
-      showFailure(error);
+      fail(error);
     }
     if (!(result instanceof Promise)) return;
     running.current = true;
     const slow = setTimeout(() => setBusy(true), BUSY_AFTER_MS);
-    void result.catch(showFailure).finally(() => {
+    void result.catch(fail).finally(() => {
       clearTimeout(slow);
       running.current = false;
       setBusy(false);

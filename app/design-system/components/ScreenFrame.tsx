@@ -5,9 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { extent, gap } from '../primitives/measures';
 import { useColors } from '../semantic/SchemeContext';
 import { IconButton } from './Button';
-import { Settling } from './Settling';
+import { Dock } from './Dock';
 import { Text } from './Text';
-import { ToastPlace } from './ToastPlace';
 
 interface Props<Item> {
   title: string;
@@ -97,10 +96,9 @@ function Footer({ bottom, children }: { bottom: number; children: ReactNode }): 
   );
   const focused = useSyncExternalStore(subscribe, () => navigation?.isFocused() ?? true);
   return (
-    <Settling covered={!focused} style={[styles.column, styles.footer, { paddingBottom: bottom }]}>
-      <View style={styles.toast}>{focused && <ToastPlace />}</View>
+    <Dock layer="screen" shown={focused} style={[styles.column, { paddingTop: gap.sm, paddingBottom: bottom }]}>
       {children}
-    </Settling>
+    </Dock>
   );
 }
 
@@ -115,6 +113,4 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   body: { gap: gap.lg, paddingBottom: gap.lg },
   end: { paddingBottom: gap.lg },
-  footer: { gap: gap.sm, paddingTop: gap.sm },
-  toast: { position: 'absolute', bottom: '100%', left: gap.gutter, right: gap.gutter },
 });

@@ -4,9 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, extent, gap } from '../primitives/measures';
 import { useColors } from '../semantic/SchemeContext';
 import { IconButton } from './Button';
-import { Settling } from './Settling';
+import { Dock } from './Dock';
 import { Text } from './Text';
-import { ToastPlace } from './ToastPlace';
 
 interface Props {
   title: string;
@@ -26,7 +25,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.shade, { backgroundColor: colors.shade }]}>
-        <View style={[styles.panel, panel, { marginTop: insets.top + gap.xl, paddingBottom: insets.bottom + gap.lg }]}>
+        <View style={[styles.panel, panel, { marginTop: insets.top + gap.xl }]}>
           <View style={styles.head}>
             <Text kind="section" level={1} style={styles.title}>
               {title}
@@ -36,10 +35,9 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
             {children}
           </ScrollView>
-          <Settling style={styles.footer}>
-            <ToastPlace />
+          <Dock layer="sheet" style={{ paddingBottom: insets.bottom + gap.lg }}>
             {footer}
-          </Settling>
+          </Dock>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -58,6 +56,5 @@ const styles = StyleSheet.create({
   },
   head: { flexDirection: 'row', alignItems: 'center', gap: gap.md, padding: gap.gutter },
   title: { flex: 1 },
-  body: { gap: gap.lg, paddingHorizontal: gap.gutter, paddingBottom: gap.lg },
-  footer: { gap: gap.sm, paddingHorizontal: gap.gutter },
+  body: { gap: gap.lg, paddingHorizontal: gap.gutter, paddingBottom: gap.sm },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { corner, gap } from '../primitives/measures';
 import { useColors } from '../semantic/SchemeContext';
@@ -9,15 +9,9 @@ import { Text } from './Text';
 
 const SHOWN_MS = 7000;
 
-export function ToastPlace(): ReactElement | null {
-  const id = useId();
+export function ToastView(): ReactElement | null {
   const colors = useColors();
-  const toast = useToasts((state) => (state.places.at(-1) === id ? state.toast : undefined));
-
-  useEffect(() => {
-    useToasts.setState(({ places }) => ({ places: [...places, id] }));
-    return () => useToasts.setState(({ places }) => ({ places: places.filter((place) => place !== id) }));
-  }, [id]);
+  const toast = useToasts(({ toast }) => toast);
 
   useEffect(() => {
     if (!toast) return;
