@@ -1,0 +1,32 @@
+import { layOutTrack, type TrackClip } from '@/domain/listening';
+import { output } from './output';
+import { playTrack } from './playTrack';
+import type { PlayerStatus } from './types';
+
+export const COULD_NOT_PLAY = 'The sound could not be played. Please try again.';
+
+let current: AbortController | undefined;
+
+export function stopClip(): void {
+  current?.abort();
+}
+
+/** Plays stored clips in order with a pause after each, under the gain cap. Resolves when they end or are stopped. */
+export function playClips(wavs: Uint8Array[], pauseMs: number): Promise<void> {
+  stopClip();
+  output.allowSound();
+  const own = (current = new AbortController());
+  const clips = wavs.map((wav): TrackClip => ({ bytes: wav.length, read: async () => wav }));
+  return new Promise((resolve, reject) => {
+    const onStatus = ({ state, positionMs }: PlayerStatus): void => {
+      if (state === 'failed') reject(new Error(COULD_NOT_PLAY));
+      // A player reports "paused" while it loads. Later on it means a call or unplugging, and nobody resumes a clip.
+      if (state !== 'playing' && (state !== 'paused' || positionMs > 0)) own.abort();
+    };
+    own.signal.addEventListener('abort', () => resolve());
+    playTrack(layOutTrack(clips, pauseMs), own.signal, { onStatus }).catch(reject);
+  });
+}
+
+/** A new call stops the last one. */
+export const playClip = (wav: Uint8Array): Promise<void> => playClips([wav], 0);
