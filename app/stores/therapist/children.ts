@@ -48,7 +48,10 @@ export const changeCaseloadChild = (
   });
 
 export const deleteCaseloadChild = ({ id, label }: CaseloadChild): Promise<void> =>
-  change(({ entries }) => ({ writes: [{ type: 'childGone', id, name: label }], drop: dependingOn(entries.values(), id) }));
+  change(({ entries }) => ({
+    writes: [{ type: 'childGone', id, name: label }],
+    drop: dependingOn(entries.values(), id),
+  }));
 
 export const replaceChildCode = (id: string): Promise<void> =>
   afterSending(id, (desk) => callForChild(desk, (token) => postChildCode(token, id)));

@@ -73,7 +73,9 @@ export async function change(decide: (view: View, desk: Desk) => Decision | Prom
   const desk = currentDesk();
   await whileSignedIn(desk, async () => {
     const { writes = [], drop, gather } = await decide(desk.view.getState(), desk);
-    const save = writes.map(checked).map((write) => ({ id: subjectOf(write), order: ++desk.lastOrder, write, sent: false }));
+    const save = writes
+      .map(checked)
+      .map((write) => ({ id: subjectOf(write), order: ++desk.lastOrder, write, sent: false }));
     await desk.queue.change(() => ({ save, remove: drop }));
     clearTimeout(desk.gathering);
     // After a failure the loop keeps to its own growing waits.

@@ -48,7 +48,7 @@ export const saveSounds = (
     const queued = view.entries.get(word.id)?.write;
     // Naming no clip keeps the server's, which another device may have recorded since.
     const audioFileId = queued?.type === 'word' ? queued.word.audioFileId : null;
-    const corrected = phones && ({ language, sounds: [...phones], soundsFrom: 'therapist' } as const);
+    const corrected = phones && { language, sounds: [...phones], soundsFrom: 'therapist' as const };
     const tagged = ownSounds && { ownSounds: [...ownSounds] };
     return { writes: [{ type: 'word', word: { ...word, ...corrected, ...tagged, audioFileId } }] };
   });

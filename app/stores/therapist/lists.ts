@@ -65,7 +65,10 @@ export const duplicateList = (list: Draft): Promise<string> =>
 
 /** Families who already have the list keep it. */
 export const deleteList = ({ id, title }: Pick<Draft, 'id' | 'title'>): Promise<void> =>
-  change(({ entries }) => ({ writes: [{ type: 'listGone', id, name: title }], drop: dependingOn(entries.values(), id) }));
+  change(({ entries }) => ({
+    writes: [{ type: 'listGone', id, name: title }],
+    drop: dependingOn(entries.values(), id),
+  }));
 
 export const requestListCode = (id: string): Promise<ListCodeReply> =>
   afterSending(id, (desk) => callAs(desk, (token) => postListCode(token, id)));

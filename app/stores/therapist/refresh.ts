@@ -35,4 +35,7 @@ export function useShelfQuery(name: ShelfName, everyMs?: number): UseQueryResult
 }
 
 export const refreshShelves = ({ onlyStale = false } = {}): Promise<void> =>
-  queryClient.refetchQueries({ queryKey: ['therapist'], type: 'active', stale: onlyStale || undefined }, { cancelRefetch: false });
+  queryClient.refetchQueries(
+    { queryKey: ['therapist'], type: 'active', stale: onlyStale || undefined },
+    { cancelRefetch: false },
+  );

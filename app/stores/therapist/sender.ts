@@ -63,7 +63,7 @@ export async function sendQueue(account: Account, isOnServer: (audioId: string) 
   const settle = (entry: Entry, outcome: Partial<Entry>): Promise<void> =>
     queue.change((entries) => (entries.get(entry.id) === entry ? { save: [{ ...entry, ...outcome }] } : {}));
 
-  for (let entry; canCall(account) && (entry = nextToSend(queue.use.getState())); ) {
+  for (let entry; canCall(account) && (entry = nextToSend(queue.use.getState()));) {
     try {
       await deliver(account, entry.write, isOnServer);
       await settle(entry, { sent: true });
