@@ -1,3 +1,3 @@
 export { clipMsOf, sessionLength, type SessionLength } from './length';
 export { planSession } from './plan';
-export { layOutTrack, samplesOf, writeTrack, type Track, type TrackClip } from './track';
+export { layOutTrack, writeTrack, type Track, type TrackClip } from './track';

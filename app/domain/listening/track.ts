@@ -1,14 +1,14 @@
 import { CLIP_SAMPLE_RATE, readWav, WAV_HEADER_BYTES, wavHeader } from '@contract/wav';
 import { clipMsOf, SAMPLES_PER_MS } from './length';
 
-/** A clip whose size is known before it is read. */
+/** A stored clip whose size is known before it is read. */
 export interface TrackClip {
   bytes: number;
   read: () => Promise<Uint8Array>;
 }
 
 /** Bytes that stand at each of `offsets` in the file. Loaded on demand, so that one clip at a time is in memory. */
-export interface TrackPiece {
+interface TrackPiece {
   offsets: number[];
   load: () => Promise<Uint8Array<ArrayBuffer>>;
 }
@@ -19,24 +19,13 @@ export interface Track {
   pieces: TrackPiece[];
 }
 
-/** The clip's samples, or undefined when the file is not a clip. */
-export function samplesOf(wav: Uint8Array): Int16Array | undefined {
-  try {
-    const { samples, sampleRate } = readWav(wav);
-    return sampleRate === CLIP_SAMPLE_RATE && samples.length > 0 ? samples : undefined;
-  } catch {
-    return undefined;
-  }
-}
-
 // 179 / 256 is just under the cap of 0.7. Without a JIT, `map` with whole numbers beats loops and look-up tables.
 const capped = (sample: number): number => (sample * 179) >> 8;
 
 const sampleCountOf = (clip: TrackClip): number => Math.round(clipMsOf(clip.bytes) * SAMPLES_PER_MS);
 
 async function loadCapped(clip: TrackClip): Promise<Uint8Array<ArrayBuffer>> {
-  const samples = samplesOf(await clip.read());
-  if (!samples) throw new Error('This recording is damaged. Please record the word again.');
+  const { samples } = readWav(await clip.read());
   return new Uint8Array(samples.subarray(0, sampleCountOf(clip)).map(capped).buffer);
 }
 

@@ -1,9 +1,7 @@
 import { layOutTrack, type TrackClip } from '@/domain/listening';
+import type { PlayerStatus } from '@/domain/listening/progress';
 import { output } from './output';
 import { playTrack } from './playTrack';
-import type { PlayerStatus } from './types';
-
-export const COULD_NOT_PLAY = 'The sound could not be played. Please try again.';
 
 let current: AbortController | undefined;
 
@@ -19,7 +17,7 @@ export function playClips(wavs: Uint8Array[], pauseMs: number): Promise<void> {
   const clips = wavs.map((wav): TrackClip => ({ bytes: wav.length, read: async () => wav }));
   return new Promise((resolve, reject) => {
     const onStatus = ({ state, positionMs }: PlayerStatus): void => {
-      if (state === 'failed') reject(new Error(COULD_NOT_PLAY));
+      if (state === 'failed') reject(new Error('The sound could not be played. Please try again.'));
       // A player reports "paused" while it loads. Later on it means a call or unplugging, and nobody resumes a clip.
       if (state !== 'playing' && (state !== 'paused' || positionMs > 0)) own.abort();
     };

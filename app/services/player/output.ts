@@ -1,5 +1,6 @@
 import { createAudioPlayer, setAudioModeAsync, type AudioStatus } from 'expo-audio';
-import type { Output, PlayerStatus } from './types';
+import type { PlayerStatus } from '@/domain/listening/progress';
+import type { Output } from './types';
 
 const UPDATE_EVERY_MS = 200;
 // A "live" track has no scrubber on the lock screen.

@@ -1,4 +1,5 @@
-import type { Output, PlayerStatus } from './types';
+import type { PlayerStatus } from '@/domain/listening/progress';
+import type { Output } from './types';
 
 // One element for everything, because Safari allows sound element by element.
 const audio = new Audio();

@@ -1,7 +1,4 @@
-export interface PlayerStatus {
-  positionMs: number;
-  state: 'playing' | 'paused' | 'finished' | 'failed';
-}
+import type { PlayerStatus } from '@/domain/listening/progress';
 
 export interface Playback {
   pause: () => void;

@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
+import { Mouse } from '@/components/Mouse';
+import { listeningColors } from '@/design-system';
+
+/** In and out take six seconds together, the pace of someone falling asleep. */
+const HALF_BREATH_MS = 3000;
+
+const swayingTo = (from: ViewStyle['transform'], to: ViewStyle['transform']): object => ({
+  animationName: { from: { transform: from }, to: { transform: to } },
+  animationDuration: HALF_BREATH_MS,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+});
+
+const MOVES = {
+  tail: swayingTo([{ rotate: '1deg' }], [{ rotate: '-2deg' }]),
+  body: swayingTo([{ scale: 1 }], [{ scale: 1.05 }]),
+  feet: undefined,
+  head: swayingTo([{ translateY: 2 }, { rotate: '-2.2deg' }], [{ translateY: -4 }, { rotate: '-1.2deg' }]),
+};
+
+/** Dimmed for a dark room, and dimmer still while it rests. */
+export const BreathingMouse = memo(function BreathingMouse(props: { size: number; resting: boolean }): ReactElement {
+  const { size, resting } = props;
+  const still = useReducedMotion();
+  return (
+    <View role="img" aria-label="A mouse with headphones, listening along" style={{ width: size, height: size }}>
+      {(Object.keys(MOVES) as (keyof typeof MOVES)[]).map((part) => (
+        <Animated.View key={part} testID={`mouse-${part}`} style={[styles.part, !still && MOVES[part]]}>
+          <Mouse size={size} part={part} />
+        </Animated.View>
+      ))}
+      <Animated.View
+        style={[
+          styles.veil,
+          { opacity: resting ? 0.66 : 0.42, transitionProperty: 'opacity', transitionDuration: 2000 },
+        ]}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  // Everything moves about the point where the mouse sits.
+  part: { position: 'absolute', transformOrigin: '50% 96%' },
+  veil: { position: 'absolute', inset: -12, backgroundColor: listeningColors.ground },
+});
