@@ -110,3 +110,14 @@ export const storedClipPaths = (page: Page): Promise<string[]> =>
       target.result.transaction('clips').objectStore('clips').getAllKeys().onsuccess = (read) => done(read.target.result);
     };
   })`);
+
+/** Fills the site's record storage to its last byte, and returns the function that empties it again. */
+export async function fillStorage(page: Page): Promise<() => Promise<unknown>> {
+  await page.evaluate(`{
+    let filler = '';
+    for (let size = 2 ** 23; size >= 1; size /= 2) {
+      try { localStorage.filler = filler + 'x'.repeat(size); filler = localStorage.filler; } catch {}
+    }
+  }`);
+  return () => page.evaluate('delete localStorage.filler');
+}

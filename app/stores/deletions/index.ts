@@ -12,21 +12,27 @@ import { ownSettings } from '@/stores/settings';
 /** A deletion is stored first and kept for good, so a purge that is cut short is finished at the next launch. */
 export const deletions = createFamilyCollection({ name: 'deletion', schema: deletionSchema });
 
-const isDeleted = (record: { id: string; childId?: string }): boolean => !!deletions.get(childIdOf(record));
+type Owned = Parameters<typeof childIdOf>[0];
+
+const isDeleted = (record: Owned): boolean => !!deletions.get(childIdOf(record));
 
 export const removeDeletedChildren = (): Promise<void> => children.remove(deletions.all().map(({ id }) => id));
+
+async function removeBelongings(goes: (record: Owned) => boolean): Promise<void> {
+  await loadHistory();
+  const staying = lists.all().filter((list) => !goes(list));
+  await removeClips(clipsOnlyIn(lists.all().filter(goes), staying));
+  for (const collection of [lists, sessions, ownSettings, reminders, links]) {
+    const records: Owned[] = collection.all();
+    await collection.remove(records.filter(goes).map(({ id }) => id));
+  }
+}
 
 /** Removes every record and clip of every deleted child. */
 export async function purgeDeleted(): Promise<void> {
   if (deletions.all().length === 0) return;
   await removeDeletedChildren();
-  await loadHistory();
-  const staying = lists.all().filter((list) => !isDeleted(list));
-  await removeClips(clipsOnlyIn(lists.all().filter(isDeleted), staying));
-  for (const collection of [lists, sessions, ownSettings, reminders, links]) {
-    const records: { id: string; childId?: string }[] = collection.all();
-    await collection.remove(records.filter(isDeleted).map(({ id }) => id));
-  }
+  await removeBelongings(isDeleted);
   // The token stays until the server has been told, so that the therapist stops seeing a linked family.
   await feeds.change((all) => ({
     save: [...all.values()]
@@ -36,6 +42,8 @@ export async function purgeDeleted(): Promise<void> {
 }
 
 export async function deleteChild(id: string): Promise<void> {
-  await deletions.write(id, (done) => (done ? undefined : { id }));
+  const store = (): Promise<void> => deletions.write(id, (done) => (done ? undefined : { id }));
+  // On a full device, even the deletion needs the room that it frees.
+  await store().catch(() => removeBelongings((record) => childIdOf(record) === id).then(store));
   await purgeDeleted();
 }
