@@ -88,7 +88,7 @@ test('a parent renames a child, changes the settings, and archives and restores 
   await expect(heading(page, 'Archived')).toBeVisible();
   await look(page, 'lists');
   await page.reload();
-  await expect(page.getByRole('group', { name: 'Mila' })).toContainText(/No words yet.*0 of 7 days/);
+  await expect(page.getByRole('group', { name: 'Mila' })).toContainText(/No active list.*0 of 7 days/);
   await press(page, /Mila/, 'Lists', /This week/, 'Use this list');
   await expect(sheet(page)).toHaveCount(0);
   await page.goBack();

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { NextStep } from '@/components/NextStep';
+import { IncomingList } from '@/components/TherapistNews';
 import { WeekView } from '@/components/WeekView';
 import { Card, Disc, gap, Icon, Text, Touchable } from '@/design-system';
 import { count } from '@/domain/plural';
@@ -20,13 +21,14 @@ export const ChildCard = memo(function ChildCard({ child }: { child: Child }): R
           <View style={styles.names}>
             <Text kind="section">{child.name}</Text>
             <Text kind="small" tone="quiet">
-              {list ? `${list.title} · ${count(list.words.length, 'word')}` : 'No words yet'}
+              {list ? `${list.title} · ${count(list.words.length, 'word')}` : 'No active list'}
             </Text>
           </View>
           <Icon name="forward" tone="quiet" />
         </View>
         <WeekView childId={child.id} />
       </Touchable>
+      <IncomingList childId={child.id} />
       <NextStep child={child} list={list} />
     </Card>
   );

@@ -1,17 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { LineSheet } from '@/components/LineSheet';
-import { Banner, Button, EmptyState, IconButton, ScreenFrame } from '@/design-system';
-import { count } from '@/domain/plural';
+import { Button, EmptyState, IconButton, ScreenFrame } from '@/design-system';
 import { childNameSchema } from '@/domain/records';
 import type { ParentScreenProps } from '@/navigators/stacks/ParentStack/types';
 import { newId } from '@/services/random';
 import { children, nameChild } from '@/stores/children';
-import { useNewlyKeptAside } from '@/stores/records/keptAside';
 import { ChildCard } from './ChildCard';
+import { StatusLines } from './StatusLines';
 
 export function ChildrenScreen({ navigation }: ParentScreenProps<'Children'>): ReactElement {
   const all = [...children.use().values()].sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? -1 : 1));
-  const keptAside = useNewlyKeptAside();
   const [addingId, setAddingId] = useState<string>();
 
   return (
@@ -34,12 +32,7 @@ export function ChildrenScreen({ navigation }: ParentScreenProps<'Children'>): R
         />
       }
     >
-      {keptAside > 0 && (
-        <Banner
-          kind="warning"
-          message={`${count(keptAside, 'saved item')} could not be read and ${keptAside === 1 ? 'was' : 'were'} kept aside. Everything else is here.`}
-        />
-      )}
+      <StatusLines />
       {all.length === 0 && (
         <EmptyState icon="child" title="Add your first child" detail="A first name or a nickname is all it takes." />
       )}

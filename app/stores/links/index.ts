@@ -12,8 +12,9 @@ export const links = createFamilyCollection({ name: 'link', schema: linkSchema }
 const feedSchema = z.object({
   id: deviceTokenSchema,
   childId: idSchema,
-  /** `leaving`: the parent unlinked, and the server has yet to be told. */
-  state: z.enum(['waiting', 'refused', 'open', 'leaving', 'gone']),
+  /** `adopted`: a family device made the link, and its backlog is unread. `leaving`: the server has yet to be told. */
+  state: z.enum(['waiting', 'refused', 'adopted', 'open', 'leaving', 'gone']),
+  refusal: z.string().optional(),
   /** The code to redeem, while waiting. */
   code: codeSchema.optional(),
   grant: grantSchema.optional(),
@@ -43,3 +44,17 @@ export function useLinkedTherapist(childId: string): LinkedTherapist | undefined
   const feed = feeds.use((all) => all.get(link?.therapist?.token ?? ''));
   return latest(link, feed);
 }
+
+export const useFeedsOf = (childId: string): Feed[] =>
+  [...feeds.use().values()].filter((feed) => feed.childId === childId);
+
+/** Writes only when something changes, since most polls bring no news. */
+export const changeFeed = (token: string, change: (feed: Feed) => Partial<Feed>): Promise<void> =>
+  feeds.change((all) => {
+    const feed = all.get(token);
+    const next = feed && { ...feed, ...change(feed) };
+    return next && JSON.stringify(next) !== JSON.stringify(feed) ? { save: [next] } : {};
+  });
+
+/** Takes effect at once. The server is told when it can be reached. */
+export const unlinkTherapist = (id: string): Promise<void> => links.write(id, () => ({ id, therapist: null }));

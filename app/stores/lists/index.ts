@@ -32,16 +32,17 @@ export const useReadiness = (list: WordList): Readiness => readinessOf(list, use
 export const newestFirst = (some: WordList[]): WordList[] =>
   some.sort((a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1));
 
-/** The active list. While a family device's choice is still downloading here, the last list that can play. */
+/** The active list. Where a family device's choice is still downloading, or archived, the last list that can play. */
 export function useListToPlay(child: Child | undefined): WordList | undefined {
   const clips = useClips();
   return lists.use((all) => {
     const active = all.get(child?.activeListId ?? '');
-    if (!active || active.status === 'archived') return undefined;
+    if (!active) return undefined;
     const stateOf = (list: WordList): Readiness['state'] => readinessOf(list, clips, deviceId()).state;
-    if (stateOf(active) !== 'downloading') return active;
+    const chosen = active.status === 'archived' ? undefined : active;
+    if (chosen && stateOf(chosen) !== 'downloading') return chosen;
     const own = [...all.values()].filter((list) => list.childId === active.childId && list.status !== 'archived');
-    return newestFirst(own).find((list) => stateOf(list) === 'ready') ?? active;
+    return newestFirst(own).find((list) => stateOf(list) === 'ready') ?? chosen;
   });
 }
 

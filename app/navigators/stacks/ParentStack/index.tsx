@@ -5,10 +5,12 @@ import { ChildDetailScreen } from '@/screens/ChildDetail';
 import { ChildrenScreen } from '@/screens/Children';
 import { EnterWordsScreen } from '@/screens/EnterWords';
 import { FamilyDevicesScreen } from '@/screens/FamilyDevices';
+import { LinkTherapistScreen } from '@/screens/LinkTherapist';
 import { ListeningScreen } from '@/screens/Listening';
 import { ListsScreen } from '@/screens/Lists';
 import { LogScreen } from '@/screens/Log';
 import { RecordScreen } from '@/screens/Record';
+import { RemindersScreen } from '@/screens/Reminders';
 import { ParentSettingsScreen } from '@/screens/Settings/ParentSettings';
 import type { ParentRoutes } from './types';
 
@@ -28,6 +30,8 @@ export function ParentStack(): ReactElement {
       <Stack.Screen name="Record" getComponent={() => RecordScreen} />
       <Stack.Screen name="Listening" getComponent={() => ListeningScreen} options={UNDISTURBED} />
       <Stack.Screen name="Log" getComponent={() => LogScreen} />
+      <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
+      <Stack.Screen name="LinkTherapist" getComponent={() => LinkTherapistScreen} />
       <Stack.Screen name="FamilyDevices" getComponent={() => FamilyDevicesScreen} />
       <Stack.Screen name="Settings" getComponent={() => ParentSettingsScreen} />
     </Stack.Navigator>
