@@ -161,7 +161,9 @@ test('losing a sound output pauses, and only the parent moves the sound to the s
   await expect(text(page, /Paused/)).toBeHidden();
 });
 
-test('a session cut off by closing the app is logged from its checkpoint at the next launch, once', async ({ device }) => {
+test('a session cut off by closing the app is logged from its checkpoint at the next launch, once', async ({
+  device,
+}) => {
   const { page } = await open(device, LONG);
   await press(page, 'Start listening');
   await playUntil(page, 7);

@@ -25,7 +25,7 @@ export async function watchPlayback(page: Page): Promise<void> {
 
 /** The last track or clip that the page played. Needs `watchPlayback`. */
 export async function playedTrack(page: Page): Promise<Wav> {
-  await page.waitForFunction('played.length > 0');
+  await expect.poll(() => page.evaluate('played.length')).toBeGreaterThan(0);
   const address = await page.evaluate<string>(`new Promise((done) => {
     const reader = new FileReader();
     reader.onload = () => done(reader.result);
@@ -36,7 +36,9 @@ export async function playedTrack(page: Page): Promise<Wav> {
 
 /** Needs `watchPlayback`. */
 export async function playUntil(page: Page, seconds: number): Promise<void> {
-  await page.waitForFunction(`window.player?.currentTime >= ${seconds}`, null, { timeout: 60_000 });
+  await expect
+    .poll(() => page.evaluate('window.player?.currentTime ?? -1'), { intervals: [100], timeout: 60_000 })
+    .toBeGreaterThanOrEqual(seconds);
 }
 
 /** Holds the dark screen's one button until the parent's screen is back. It stops a session, or leaves a finished one. */

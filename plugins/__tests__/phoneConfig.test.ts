@@ -86,11 +86,17 @@ test('backups, plain HTTP, updates over the air, Firebase and ML Kit reports are
 });
 
 test("Android's record storage is larger than its usual 6 MB", () => {
-  expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '200' });
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '200',
+  });
 });
 
 test('the native libraries are linked, though they are development dependencies', () => {
-  expect(linked).toEqual(expect.arrayContaining(['expo-audio', 'react-native-device-info', 'react-native-volume-manager']));
+  expect(linked).toEqual(
+    expect.arrayContaining(['expo-audio', 'react-native-device-info', 'react-native-volume-manager']),
+  );
 });
 
 test('a server setting that is not an address stops the build', () => {
