@@ -151,7 +151,7 @@ test('losing a sound output pauses, and only the parent moves the sound to the s
   await playUntil(page, 1);
   await page.evaluate(`navigator.mediaDevices.enumerateDevices = async () => [];
     navigator.mediaDevices.dispatchEvent(new Event('devicechange'));`);
-  await expect(text(page, 'Paused: the headphones were disconnected')).toBeVisible();
+  await expect(text(page, 'Paused: headphones disconnected')).toBeVisible();
   await page.evaluate('player.play().catch(() => {})');
   await expect.poll(() => page.evaluate('[player.paused, player.muted]')).toEqual([true, true]);
   await look(page, 'listening-paused');

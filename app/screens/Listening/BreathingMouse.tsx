@@ -1,8 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { Mouse } from '@/components/Mouse';
-import { listeningColors } from '@/design-system';
 
 /** In and out take six seconds together, the pace of someone falling asleep. */
 const HALF_BREATH_MS = 3000;
@@ -26,25 +25,24 @@ const MOVES = {
 export const BreathingMouse = memo(function BreathingMouse(props: { size: number; resting: boolean }): ReactElement {
   const { size, resting } = props;
   const still = useReducedMotion();
+  const dimmed = { opacity: resting ? 0.36 : 0.6, transitionProperty: 'opacity', transitionDuration: 2000 } as const;
   return (
-    <View role="img" aria-label="A mouse with headphones, listening along" style={{ width: size, height: size }}>
+    <Animated.View
+      role="img"
+      aria-label="A mouse with headphones, listening along"
+      needsOffscreenAlphaCompositing
+      style={[{ width: size, height: size }, dimmed]}
+    >
       {(Object.keys(MOVES) as (keyof typeof MOVES)[]).map((part) => (
         <Animated.View key={part} testID={`mouse-${part}`} style={[styles.part, !still && MOVES[part]]}>
           <Mouse size={size} part={part} />
         </Animated.View>
       ))}
-      <Animated.View
-        style={[
-          styles.veil,
-          { opacity: resting ? 0.66 : 0.42, transitionProperty: 'opacity', transitionDuration: 2000 },
-        ]}
-      />
-    </View>
+    </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
   // Everything moves about the point where the mouse sits.
   part: { position: 'absolute', transformOrigin: '50% 96%' },
-  veil: { position: 'absolute', inset: -12, backgroundColor: listeningColors.ground },
 });

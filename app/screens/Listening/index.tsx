@@ -15,6 +15,8 @@ import { describeOutcome, headlineFor } from './wording';
 
 const HINT_MS = 5000;
 const LARGEST_MOUSE = 420;
+/** Kept free for messages and the button, so that the mouse stays put when they come. */
+const ROOM_BELOW = 320;
 
 /** A line for the parent that goes by itself. */
 function usePassingHint(first: string | undefined): [string | undefined, (text: string) => void] {
@@ -48,7 +50,7 @@ export function ListeningScreen({ navigation }: ParentScreenProps<'Listening'>):
 
   // After the end too, the screen stays dark until a grown-up holds the button.
   const leaving = held && outcome;
-  const askForHold = (): void => showHint(over ? 'Hold the button to go back.' : 'Hold the button to stop.');
+  const askForHold = (): void => showHint('Hold the button to stop.');
   usePreventRemove(!leaving, askForHold);
   useEffect(() => {
     if (!leaving) return;
@@ -64,6 +66,8 @@ export function ListeningScreen({ navigation }: ParentScreenProps<'Listening'>):
 
   const logged = outcome?.failure?.message ?? (outcome?.entry && 'Saved in the log.');
   const resting = over && !held;
+  const size = Math.min(width * 0.78, height * 0.4, LARGEST_MOUSE);
+  const paddingTop = Math.max(insets.top, Math.min(height - size - ROOM_BELOW, (height - size) * 0.44));
   return (
     <SchemeContext value="dark">
       <StatusBar hidden />
@@ -71,9 +75,8 @@ export function ListeningScreen({ navigation }: ParentScreenProps<'Listening'>):
         <Text level={1} kind="caption" style={styles.unseen}>
           Listening session
         </Text>
-        <ScrollView bounces={false} contentContainerStyle={[styles.scene, { paddingTop: insets.top }]}>
-          <View style={styles.above} />
-          <BreathingMouse size={Math.min(width * 0.78, height * 0.44, LARGEST_MOUSE)} resting={over} />
+        <ScrollView bounces={false} contentContainerStyle={[styles.scene, { paddingTop }]}>
+          <BreathingMouse size={size} resting={over} />
           <View role="status" style={styles.below}>
             {!!headline && (
               <Text kind="row" tone="quiet" centred>
@@ -118,9 +121,7 @@ const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: listeningColors.ground, userSelect: 'none' },
   unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', color: listeningColors.ground },
   scene: { flexGrow: 1, alignItems: 'center', paddingHorizontal: gap.gutter },
-  // Both sides have room to spare, so the mouse stays put when a message comes.
-  above: { flexGrow: 1, flexBasis: gap.xl * 4, flexShrink: 1 },
-  below: { flexGrow: 1, minHeight: 132, alignItems: 'center', gap: gap.md, paddingTop: gap.xl, maxWidth: 420 },
+  below: { alignItems: 'center', gap: gap.md, paddingTop: gap.xl, maxWidth: '100%' },
   foot: { alignItems: 'center', gap: gap.xl, paddingHorizontal: gap.gutter },
   hint: { minHeight: 20 },
 });

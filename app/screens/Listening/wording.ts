@@ -10,7 +10,7 @@ const HEADLINES: Partial<Record<Progress['phase'], string>> = {
 };
 
 export const headlineFor = (phase: Progress['phase'], unplugged: boolean): string | undefined =>
-  phase === 'paused' && unplugged ? 'Paused: the headphones were disconnected' : HEADLINES[phase];
+  phase === 'paused' && unplugged ? 'Paused: headphones disconnected' : HEADLINES[phase];
 
 /** For the parent, back on their own screen. */
 export const describeOutcome = ({ entry }: Outcome): string =>
