@@ -1,7 +1,9 @@
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { SheetScanner } from '@/components/SheetScanner';
 import { Banner, Button, messageOf, TextField, Wrap } from '@/design-system';
 import { readTyped, withMoreText, withText, type TypedWords } from '@/domain/wordLists';
+import { useLatest } from '@/hooks/useLatest';
 import { copiedText } from '@/services/clipboard';
 import { SetAside } from './SetAside';
 import { SplitOffer } from './SplitOffer';
@@ -18,15 +20,13 @@ interface Props {
 /** Typing, pasting or scanning a whole list. */
 export function WordEntry({ value, onChange, error, children }: Props): ReactElement {
   const [notice, setNotice] = useState<string>();
+  const [scanning, setScanning] = useState(false);
   // Pasting and scanning take a while, and must add to the text as it is by then.
-  const latest = useRef({ value, onChange });
-  useLayoutEffect(() => {
-    latest.current = { value, onChange };
-  });
+  const latest = useLatest({ value, onChange });
 
   function add(text: string): void {
     setNotice(undefined);
-    latest.current.onChange(withMoreText(latest.current.value, text));
+    latest.current?.onChange(withMoreText(latest.current.value, text));
   }
   const refuse = (failure: unknown): void => setNotice(messageOf(failure));
 
@@ -56,7 +56,25 @@ export function WordEntry({ value, onChange, error, children }: Props): ReactEle
           style={styles.action}
           onPress={() => copiedText().then(add, refuse)}
         />
+        <Button
+          compact
+          look="secondary"
+          icon="camera"
+          label="Scan sheet"
+          style={styles.action}
+          onPress={() => setScanning(true)}
+        />
       </Wrap>
+      {scanning && (
+        <SheetScanner
+          onClose={() => setScanning(false)}
+          onRead={(text) => {
+            setScanning(false);
+            if (text) add(text);
+            else setNotice('No words found, type them instead');
+          }}
+        />
+      )}
       {!!notice && <Banner kind="warning" message={notice} />}
       <SplitOffer value={value} onChange={onChange} />
       {children}

@@ -44,7 +44,7 @@ export function readWordList(text: string, exact: readonly string[] = []): WordL
   if (text.length > MAX_TEXT_LENGTH) return { words: [], setAside: [], limit: TEXT_TOO_LONG };
   const pieces = readTables(linesOf(text, new Set(exact))).flatMap(piecesOf);
   const listed = listedPieces(pieces);
-  const words = distinct([...listed].flatMap((piece) => piece.words));
+  const words = distinct(pieces.flatMap((piece) => (listed.has(piece) ? piece.words : [])));
   const others = pieces.filter((piece) => !listed.has(piece) && /[\p{L}\p{N}]/u.test(piece.text));
   return { words, setAside: distinct(others.map((piece) => piece.text)), limit: limitOf(words) };
 }

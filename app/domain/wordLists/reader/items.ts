@@ -1,7 +1,7 @@
 // Cuts a run of text into words, and takes off their notes and ornaments.
 import { tidy } from '@contract/text';
 import { sentenceLikeness } from './talk';
-import { hasLetter, setOf } from './vocabulary';
+import { hasLetter, isOnePlainWord, lengthInWords, setOf } from './vocabulary';
 
 export interface Items {
   words: string[];
@@ -10,7 +10,7 @@ export interface Items {
 }
 
 const NOTE =
-  /\([^()]{0,120}\)|\[[^[\]]{0,120}\]|\{[^{}]{0,120}\}|<[^<>]{1,60}>|(?<=\p{L}[ \t:=–—-]{1,4})(?<=\s)\/[^\s/,;][^/,;]{0,30}(?<! )\/(?!\p{L})|(?<= )(?:[x×] ?\d{1,2}|\d{1,2} ?[x×])(?![\p{L}\d])/gu;
+  /\([^()]{0,120}\)|\[[^[\]]{0,120}\]|\{[^{}]{0,120}\}|<[a-zA-Z/][^<>]{0,60}>|(?<=\p{L}[ \t:=–—-]{1,4})(?<=\s)\/[^\s/,;][^/,;]{0,30}(?<! )\/(?!\p{L})|(?<= )(?:[x×] ?\d{1,2}|\d{1,2} ?[x×])(?![\p{L}\d])/gu;
 const SEPARATOR = /[,;\t|、，；،•·●▪☐□]| {2}|_{3}|\.{4}|\p{Extended_Pictographic}/u;
 const PAIR = /(?<=\S) (?:-+|vs?\.?|versus|tegenover|[=~+]) (?=\S)|[–—/\\→↔⇒⇔⟶←]|<?[-=]{1,2}>| [<>] /i;
 const AND = / (?:and|en|&|or) /i;
@@ -26,7 +26,7 @@ const KEPT_AT_AN_EDGE = /[\p{L}\p{N}\p{M}]/u;
 
 /** Takes off quotes, emphasis and punctuation. The apostrophe of "'s nachts" stays. */
 export function bare(text: string): string {
-  if (/^[a-z]+$/i.test(text)) return text;
+  if (isOnePlainWord(text)) return text;
   const letters = [...tidy(text.replace(/[*_`"“”„\uFE0F\u20E3]/g, ''))];
   const isKept = (letter: string): boolean => KEPT_AT_AN_EDGE.test(letter);
   const [first, last] = [letters.findIndex(isKept), letters.findLastIndex(isKept)];
@@ -40,7 +40,7 @@ function cutAtLastAnd(cells: string[]): string[] {
   const [last = '', earlier] = [cells.at(-1)?.trim(), cells.slice(0, -1)];
   const afterComma = /^(?:and|en|&|or) (.+)/i.exec(last)?.[1];
   if (afterComma) return [...earlier, afterComma];
-  const sides = last.split(AND);
+  const sides = `${last} `.split(AND);
   const isFixed = FIXED_PAIRS.has(sides.map(bare).join('+').toLowerCase());
   return sides.length !== 2 || isFixed || earlier.some((cell) => AND.test(cell)) ? cells : [...earlier, ...sides];
 }
@@ -58,11 +58,16 @@ export function itemsOf(text: string): Items {
     .filter((cell) => cell.trim());
   const isSeries = cells.length > 1 && /, /.test(noted);
   for (const cell of isSeries ? cutAtLastAnd(cells) : cells) {
+    const trimmed = cell.trim();
+    if (isOnePlainWord(trimmed)) {
+      words.push(trimmed);
+      continue;
+    }
     const sides = cell.split(PAIR).map(bare).filter(Boolean);
-    const isShort = (side = ''): boolean => side.split(' ').length < 3;
+    const isShort = (side = ''): boolean => lengthInWords(side) < 3;
     for (const [index, side] of sides.entries()) {
       const explains =
-        index > 0 && isShort(sides[0]) && !isShort(side) && (sentenceLikeness(side) || side.split(' ').length > 3);
+        index > 0 && isShort(sides[0]) && !isShort(side) && (sentenceLikeness(side) || lengthInWords(side) > 3);
       if (explains || TRANSCRIPTION.test(side)) notes.push(side);
       else words.push(side);
     }

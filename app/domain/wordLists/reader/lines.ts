@@ -1,4 +1,5 @@
 // Cuts a text into lines, and takes off what a mail, chat or word processor put in front of them.
+import { isOnePlainWord } from './vocabulary';
 
 export interface Line {
   text: string;
@@ -28,8 +29,8 @@ const STAMP = `(?:${DATE},? ${TIME}|${TIME}(?:,? ${DATE})?)`;
 const CHAT_PREFIX = new RegExp(String.raw`^(?:\[${STAMP}\]|${STAMP} [-–]) ?(?:([^:]{1,40}):(?: |$))?`, 'i');
 
 const BULLET =
-  /^(?:(?:[-–—*+>]+ |[-–—•◦▪▫■□●○‣⁃·∙☐☑☒✓✔✅❏❑➢➤►▶→★☆\uE000-\uF8FF]\uFE0F?|\[[ xX]?\]|o(?=\t| {2}))\s*){1,4}/;
-const NUMBER = String.raw`[(#]?\d{1,3}(?:\.?\)|\.(?!\d)|:(?!\d)| ?[-–] |\uFE0F?\u20E3)|#\d{1,3} |[①-⑳]`;
+  /^(?:(?:[-–—*+>]+ |[-–—§•◦▪▫■□●○‣⁃·∙☐☑☒✓✔✅❏❑➢➤►▶→★☆\uE000-\uF8FF]\uFE0F?|\[[ xX]?\]|o(?=\t| {2}))\s*){1,4}/;
+const NUMBER = String.raw`[(#]?\d{1,3}(?:\.?\)|\.(?!\d)|:(?!\d)| ?[-–] |-(?=\p{L}{2})|\uFE0F?\u20E3)|#\d{1,3} |[①-⑳]`;
 const BARE_NUMBER = String.raw`\d{1,3} (?=\p{L})`;
 const LETTER = String.raw`\(?(?:[a-zA-Z]|[ivx]{2,4})\)`;
 const DOTTED_LETTER = String.raw`(?:[a-zA-Z]|[ivx]{2,4}|[IVX]{2,4})\.\s`;
@@ -45,7 +46,7 @@ function numberingOf(text: string): RegExp {
 
 /** Numbers further along a line become column breaks. One alone is part of the text: "Week 3: cat". */
 function withoutMarkers(text: string, numbering: RegExp): string {
-  const rest = text.replace(BULLET, '');
+  const rest = text === '--' ? text : text.replace(BULLET, '');
   const isNumbered = rest.search(numbering) === 0 || (rest.match(numbering)?.length ?? 0) > 1;
   if (!isNumbered) return rest;
   const countsSomething = (before: string): boolean => /(?:week|list|lijst|day|dag|set) $/i.test(before);
@@ -63,7 +64,7 @@ export function linesOf(text: string, exact: ReadonlySet<string>): Line[] {
   for (const written of cleaned.split(LINE_BREAK)) {
     const trimmed = written.trim();
     const plain = { block, marked: false, quoted: false, title: false };
-    if (exact.has(trimmed) || /^[a-z]+$/i.test(trimmed)) {
+    if (exact.has(trimmed) || isOnePlainWord(trimmed)) {
       // A leading tab is an empty cell, which keeps a table's columns in step.
       lines.push({ ...plain, text: written[0] === '\t' ? written : trimmed, exact: exact.has(trimmed) });
       continue;

@@ -53,6 +53,7 @@ function tableHeadedBy(line: Line, next: Line | undefined): Table | undefined {
   const separator = separatorOf(line.text.trim());
   if (!separator || !next || line.exact || line.text.includes(':')) return undefined;
   const names = cellsOf(line.text, separator);
+  if (names.some((name) => /^"?\d+"?$/.test(name.trim())) && !/wo+rd/i.test(line.text)) return undefined;
   const columns = names.map(columnOf);
   const named = columns.filter((_, index) => tokensOf(names[index] ?? '').length > 0);
   const known = named.filter((column) => column !== 'unknown').length;
@@ -61,6 +62,23 @@ function tableHeadedBy(line: Line, next: Line | undefined): Table | undefined {
   if (isGrid && !named.includes('words')) return { separator, columns: ['words', ...columns.slice(1)] };
   return line.title || isHeader || isGrid ? { separator, columns } : undefined;
 }
+
+const POSITION = /^"?(?:initial|medial|final|start|middle|end|begin|midden|eind|initiaal|mediaal|finaal)"?$/i;
+
+/** Rows with no header still show their shape: "cat,k,initial" above "duck,k,final". */
+function tableStartedBy(line: Line, next: Line | undefined): Table | undefined {
+  const separator = separatorOf(line.text.trim());
+  if (!separator || !next || line.text.includes(', ')) return undefined;
+  const [cells, below] = [cellsOf(line.text, separator), cellsOf(next.text, separator)];
+  const isPosition = (cell = ''): boolean => POSITION.test(cell.trim());
+  const position = cells.findIndex((cell, at) => isPosition(cell) && isPosition(below[at]));
+  const word = cells.findIndex((cell) => /\p{L}{2}/u.test(cell));
+  if (position < 0 || position === word) return undefined;
+  return { separator, columns: cells.map((_, at) => (at === word ? 'words' : 'other')) };
+}
+
+/** A cross or a score in a cell. */
+export const isTick = (cell: string): boolean => /^(?:[xvo]|\d+)$/i.test(cell);
 
 export const isTickGridHeader = (text: string): boolean =>
   TICK_GRID.test(
@@ -77,11 +95,14 @@ export interface Row extends Line {
 export function readTables(lines: Line[]): Row[] {
   let table: Table | undefined;
   return lines.map((line, index): Row => {
-    const headed = tableHeadedBy(line, lines[index + 1]);
-    if (headed) {
+    const next = lines[index + 1];
+    const headed = tableHeadedBy(line, next);
+    const isOwnRow = !!table && !line.title && line.block === lines[index - 1]?.block;
+    if (headed && !isOwnRow && (line.title || !tableStartedBy(line, next))) {
       table = headed;
       return { ...line, title: true };
     }
+    table ??= tableStartedBy(line, next);
     if (!table || line.exact) return line;
     const { separator, columns } = table;
     const cells = cellsOf(line.text, separator);

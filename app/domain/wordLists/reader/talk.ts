@@ -1,5 +1,5 @@
 // The message around the words: greetings, sentences to the parent, and signing off.
-import { isCapitalised, setOf, startingWith, tokensOf } from './vocabulary';
+import { endsSentence, isCapitalised, setOf, startingWith, tokensOf } from './vocabulary';
 
 const GREETING = startingWith(`
   hi|hiya|hello|hey|dear|good (?:morning|afternoon|evening)|morning
@@ -17,7 +17,7 @@ const SIGN_OFF = startingWith(`
   tot (?:dan|snel|ziens|morgen|straks|\\w+dag)|fijne? (?:dag|week|weekend|avond)
 `);
 const REPLY = startingWith(`
-  ok|okay|oké|oke|great|perfect|lovely|brilliant|sure|will do|got it|no problem|yes|sorry|you['’]re welcome
+  fyi|ok|okay|oké|oke|great|perfect|lovely|brilliant|sure|will do|got it|no problem|yes|sorry|you['’]re welcome
   top|prima|super|fijn|ja|is goed|komt goed|doen we|graag gedaan
 `);
 
@@ -55,7 +55,7 @@ export function sentenceLikeness(text: string): 'sure' | 'maybe' | undefined {
   const tokens = tokensOf(text);
   const grammar = tokens.filter(isGrammar).length;
   const homework = tokens.filter((token) => HOMEWORK.has(token)).length;
-  const ended = /[.!?…]\W{0,6}$/.test(text);
+  const ended = endsSentence(text);
   if (tokens.length > 2 && TO_THE_PARENT.test(text)) return 'sure';
   if (tokens.length > 8 && grammar > 2) return 'sure';
   if (tokens.length > 2 && homework > 0 && homework + grammar + Number(ended) + Number(tokens.length > 4) > 3)
@@ -70,23 +70,26 @@ export interface Courtesy {
   sure: boolean;
 }
 
-const EVERYONE = setOf('all everyone both there parents parent again allemaal ouders ouder verzorgers mevrouw meneer');
-const JOINERS = setOf('and en & van de der den of');
+/** What may stand beside a name: "Hi all", "Anne de Vries", "Alex xx". */
+const LIKE_NAMES = setOf(`
+  all everyone both there parents parent again allemaal ouders ouder verzorgers mevrouw meneer and en & van de der den of x xx xxx
+`);
 
-export function courtesyOf(text: string): Courtesy | undefined {
+export function courtesyOf(written: string): Courtesy | undefined {
+  const text = written.replace(/^[^\p{L}\p{N}]+/u, '');
   const formal = FORMAL_SIGN_OFF.exec(text);
-  const [greeting, signOff] = [GREETING.exec(text), formal ?? SIGN_OFF.exec(text)];
+  const signOff = formal ?? SIGN_OFF.exec(text);
+  const greeting = GREETING.exec(text);
   const opening = (signOff ?? greeting ?? REPLY.exec(text))?.[0];
   if (opening === undefined) return undefined;
+
   const rest = text.slice(opening.length);
-  const names = rest.match(/[\p{L}&][\p{L}'’-]*/gu) ?? [];
-  const isName = (name: string): boolean => isCapitalised(name) || EVERYONE.has(name) || JOINERS.has(name);
-  const moreCourtesy = SIGN_OFF.test(rest.replace(/^[,! ]+/, '')) && names.length < 4;
-  if (names.length > 5 || /[,;\t].*[,;\t]./.test(rest)) return undefined;
-  const endsInComma = /,\s?$/.test(rest) && !rest.startsWith(', ');
-  if (!formal && !endsInComma && !moreCourtesy && !names.every(isName)) return undefined;
-  return {
-    signsOff: !!signOff,
-    sure: !!formal || (endsInComma && names.length > 0 && !!greeting && names.every(isName)),
-  };
+  const after = rest.match(/[\p{L}&][\p{L}'’-]*/gu) ?? [];
+  const commas = rest.replace(/,\s?$/, '').split(/[,;\t]/).length - 1;
+  if (after.length > 5 || commas > 1) return undefined;
+  const areNames = after.every((word) => isCapitalised(word) || LIKE_NAMES.has(word));
+  const isExclaimed = isCapitalised(text) && endsSentence(text);
+  if (!formal && !areNames && !isExclaimed) return undefined;
+  const addresses = !!greeting && areNames && after.length > 0 && commas === 0 && rest.endsWith(',');
+  return { signsOff: !!signOff, sure: !!formal || addresses };
 }
