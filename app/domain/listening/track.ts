@@ -19,14 +19,25 @@ export interface Track {
   pieces: TrackPiece[];
 }
 
-// 179 / 256 is just under the cap of 0.7. Without a JIT, `map` with whole numbers beats loops and look-up tables.
-const capped = (sample: number): number => (sample * 179) >> 8;
+/** In 65,536ths, and just under the cap of 0.7. */
+const GAIN = 45824;
+
+/** A quieter copy. Whole numbers and two samples a step, because a phone runs this without a JIT. */
+function capped(samples: Int16Array): Uint8Array<ArrayBuffer> {
+  const pairs = new Int32Array(Math.ceil(samples.length / 2));
+  new Int16Array(pairs.buffer).set(samples);
+  for (let at = 0, end = pairs.length, gain = GAIN; at < end; at++) {
+    const pair = pairs[at] as number;
+    pairs[at] = (((pair >> 16) * gain) & -0x10000) | ((((pair << 16) >> 16) * gain) >>> 16);
+  }
+  return new Uint8Array(pairs.buffer, 0, samples.byteLength);
+}
 
 const sampleCountOf = (clip: TrackClip): number => Math.round(clipMsOf(clip.bytes) * SAMPLES_PER_MS);
 
 async function loadCapped(clip: TrackClip): Promise<Uint8Array<ArrayBuffer>> {
   const { samples } = readWav(await clip.read());
-  return new Uint8Array(samples.subarray(0, sampleCountOf(clip)).map(capped).buffer);
+  return capped(samples.subarray(0, sampleCountOf(clip)));
 }
 
 /** The clips in order, each with a pause after it. A clip that comes several times is read and capped once. */

@@ -121,13 +121,26 @@ async function run(list: WordList, hint: string | undefined): Promise<void> {
   wakeAtDeadline();
 }
 
-/** Resolves once the track has been handed to the player, with false if a session was under way already. */
+const untilStarted = (): Promise<void> =>
+  new Promise((resolve) => {
+    const unsubscribe = useListening.subscribe((session) => {
+      if (session?.progress.phase === 'starting') return;
+      unsubscribe();
+      resolve();
+    });
+  });
+
+/**
+ * Resolves once the sound has begun or clearly will not, so that opening a screen cannot hold it up. False if a
+ * session was under way already.
+ */
 export async function startListening(list: WordList, hint: string | undefined): Promise<boolean> {
   if (useIsListening.getState()) return false;
   useIsListening.setState(true, true);
   try {
     stopClip();
     await run(list, hint);
+    await untilStarted();
     return true;
   } catch (error) {
     useIsListening.setState(false, true);

@@ -69,7 +69,10 @@ const happen = (work) =>
     work();
     await new Promise(setImmediate);
   });
-const press = (name) => happen(() => fireEvent.press(screen.getByRole('button', { name })));
+async function press(name) {
+  await happen(() => fireEvent.press(screen.getByRole('button', { name })));
+  await happen(() => player()?.report());
+}
 const touchStop = (outcome) =>
   happen(() => fireGestureHandler(getByGestureTestId('hold'), [{ state: State.BEGAN }, { state: outcome }]));
 const wait = (seconds) => jest.setSystemTime(Date.now() + seconds * 1000);
