@@ -10,16 +10,20 @@ const FIREBASE_SWITCHES = [
 
 // ML Kit has no switch for its usage reports. Without these parts it has nothing to send them with.
 const TRANSPORT = 'com.google.android.datatransport.runtime';
-const UPLOAD_SERVICES = ['backends.TransportBackendDiscovery', 'scheduling.jobscheduling.JobInfoSchedulerService'];
-const UPLOAD_RECEIVERS = ['scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver'];
+const UPLOAD_SERVICES = [
+  `${TRANSPORT}.backends.TransportBackendDiscovery`,
+  `${TRANSPORT}.scheduling.jobscheduling.JobInfoSchedulerService`,
+];
+const UPLOAD_RECEIVERS = [`${TRANSPORT}.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver`];
+// Makes Play services download a scanner screen that the app never opens.
+const DOWNLOADS = ['com.google.mlkit.vision.DEPENDENCIES'];
 
 /**
  * @template {{ $: { 'android:name': string } }} Component
  * @param {Component[] | undefined} components
- * @param {string[]} parts
+ * @param {string[]} names
  */
-function markRemoved(components = [], parts) {
-  const names = parts.map((part) => `${TRANSPORT}.${part}`);
+function markRemoved(components = [], names) {
   return [
     ...components.filter(({ $ }) => !names.includes($['android:name'])),
     ...names.map((name) => ({ $: { 'android:name': name, 'tools:node': 'remove' } })),
@@ -41,6 +45,7 @@ module.exports = function withNoOutsideServices(config) {
     for (const name of FIREBASE_SWITCHES) addMetaDataItemToMainApplication(application, name, 'false');
     application.service = markRemoved(application.service, UPLOAD_SERVICES);
     application.receiver = markRemoved(application.receiver, UPLOAD_RECEIVERS);
+    application['meta-data'] = markRemoved(application['meta-data'], DOWNLOADS);
     application.$['android:usesCleartextTraffic'] = 'false';
     return mod;
   });

@@ -77,11 +77,14 @@ test('backups, plain HTTP, updates over the air, Firebase and ML Kit reports are
     'expo.modules.updates.ENABLED': 'false',
     firebase_messaging_auto_init_enabled: 'false',
   });
-  const removed = namesOf([...application.service, ...application.receiver].filter(isRemoved));
+  const removed = namesOf(
+    [...application.service, ...application.receiver, ...application['meta-data']].filter(isRemoved),
+  );
   expect(removed.map((name) => name.split('.').at(-1))).toEqual([
     'TransportBackendDiscovery',
     'JobInfoSchedulerService',
     'AlarmManagerSchedulerBroadcastReceiver',
+    'DEPENDENCIES',
   ]);
 });
 

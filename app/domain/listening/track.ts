@@ -19,18 +19,14 @@ export interface Track {
   pieces: TrackPiece[];
 }
 
-/** In 65,536ths, and just under the cap of 0.7. */
-const GAIN = 45824;
+// Multiplies both halves by 45,824 / 65,536, which is just under the cap of 0.7.
+const capPair = (pair: number): number => (((pair >> 16) * 45824) & -0x10000) | ((((pair << 16) >> 16) * 45824) >>> 16);
 
-/** A quieter copy. Whole numbers and two samples a step, because a phone runs this without a JIT. */
+/** A quieter copy. Without a JIT, `map` over two whole-number samples at a time beats loops and look-up tables. */
 function capped(samples: Int16Array): Uint8Array<ArrayBuffer> {
   const pairs = new Int32Array(Math.ceil(samples.length / 2));
   new Int16Array(pairs.buffer).set(samples);
-  for (let at = 0, end = pairs.length, gain = GAIN; at < end; at++) {
-    const pair = pairs[at] as number;
-    pairs[at] = (((pair >> 16) * gain) & -0x10000) | ((((pair << 16) >> 16) * gain) >>> 16);
-  }
-  return new Uint8Array(pairs.buffer, 0, samples.byteLength);
+  return new Uint8Array(pairs.map(capPair).buffer, 0, samples.byteLength);
 }
 
 const sampleCountOf = (clip: TrackClip): number => Math.round(clipMsOf(clip.bytes) * SAMPLES_PER_MS);

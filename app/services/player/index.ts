@@ -16,10 +16,12 @@ export function playClips(wavs: Uint8Array[], pauseMs: number): Promise<void> {
   const own = (current = new AbortController());
   const clips = wavs.map((wav): TrackClip => ({ bytes: wav.length, read: async () => wav }));
   return new Promise((resolve, reject) => {
-    const onStatus = ({ state, positionMs }: PlayerStatus): void => {
+    let began = false;
+    const onStatus = ({ state }: PlayerStatus): void => {
       if (state === 'failed') reject(new Error('The sound could not be played. Please try again.'));
       // A player reports "paused" while it loads. Later on it means a call or unplugging, and nobody resumes a clip.
-      if (state !== 'playing' && (state !== 'paused' || positionMs > 0)) own.abort();
+      if (state === 'playing') began = true;
+      else if (began || state !== 'paused') own.abort();
     };
     own.signal.addEventListener('abort', () => resolve());
     playTrack(layOutTrack(clips, pauseMs), own.signal, { onStatus }).catch(reject);

@@ -27,7 +27,9 @@ export const output: Output = {
     }),
 
   play(uri, { lockScreenTitle, onStatus }) {
-    const player = createAudioPlayer({ uri }, { updateInterval: UPDATE_EVERY_MS });
+    // iOS would otherwise drop the audio session 100 ms after the sound. That cuts off the microphone or clip that
+    // comes next, and lets another app's music back into the child's headphones.
+    const player = createAudioPlayer({ uri }, { updateInterval: UPDATE_EVERY_MS, keepAudioSessionActive: true });
     const updates = player.addListener('playbackStatusUpdate', (status) =>
       onStatus({ positionMs: status.currentTime * 1000, state: stateOf(status) }),
     );

@@ -21,13 +21,13 @@ import { sessions } from '@/stores/sessions';
 import { ListeningScreen } from '..';
 import { cache, phone } from './phone';
 
-jest.mock('expo-audio', () => require('./phone').audio);
-jest.mock('expo-file-system', () => require('./phone').fileSystem);
+jest.mock('expo-audio', () => jest.requireActual('./phone').audio);
+jest.mock('expo-file-system', () => jest.requireActual('./phone').fileSystem);
 jest.mock('react-native-volume-manager', () => ({
-  getVolume: async () => ({ volume: require('./phone').phone.volume }),
+  getVolume: async () => ({ volume: jest.requireActual('./phone').phone.volume }),
 }));
 jest.mock('react-native-device-info', () => ({
-  isHeadphonesConnectedSync: () => require('./phone').phone.headphones,
+  isHeadphonesConnectedSync: () => jest.requireActual('./phone').phone.headphones,
 }));
 jest.mock('@/services/clipFiles', () => {
   const files = new Map();
