@@ -90,14 +90,23 @@ test('Acceptance 6: a session stopped at 30 % is logged as partial', async ({ de
   expect((await logged(page))[0].durationSec).toBeGreaterThanOrEqual(8);
 });
 
+test('Acceptance 12: a browser cannot read the volume, so a passing hint takes the warning’s place', async ({
+  device,
+}) => {
+  const { page } = await open(device, LONG);
+  await press(page, 'Start listening');
+  await expect(text(page, 'Headphones on, and keep the volume low.')).toBeVisible();
+  await expect(text(page, /Headphones on/)).toBeHidden();
+  expect(await page.evaluate('player.paused')).toBe(false);
+  await look(page, 'listening');
+});
+
 test('a double tap starts one session, which taps, swipes and Back do not stop, and a keyboard does', async ({
   device,
 }) => {
   const { page } = await open(device, LONG);
   await button(page, 'Start listening').dblclick();
-  await expect(text(page, 'Headphones on, and keep the volume low.')).toBeVisible();
-  await expect(text(page, /Headphones on/)).toBeHidden();
-  await look(page, 'listening');
+  await playUntil(page, 1);
   const stop = button(page, 'Stop listening');
   await stop.tap();
   await expect(text(page, 'Hold the button to stop.')).toBeVisible();
