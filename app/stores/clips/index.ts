@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { CLIP_SAMPLE_RATE, readWav, WAV_HEADER_BYTES } from '@contract/wav';
 import type { ClipPath } from '@/domain/records/clipPaths';
 import { clipFiles } from '@/services/clipFiles';
 import { saveFailure } from '@/services/saveFailure';
@@ -13,7 +14,8 @@ function forget(paths: ClipPath[]): void {
 }
 
 export async function loadClips(): Promise<void> {
-  useClips.setState(new Map(await clipFiles.list()), true);
+  const stored = await clipFiles.list();
+  useClips.setState(new Map(stored.filter(([, bytes]) => bytes > WAV_HEADER_BYTES)), true);
 }
 
 export async function saveClip(path: ClipPath, wav: Uint8Array): Promise<void> {
@@ -21,10 +23,21 @@ export async function saveClip(path: ClipPath, wav: Uint8Array): Promise<void> {
   useClips.setState(new Map(useClips.getState()).set(path, wav.length), true);
 }
 
+function isPlayable(wav: Uint8Array): boolean {
+  try {
+    const { sampleRate, samples } = readWav(wav);
+    return sampleRate === CLIP_SAMPLE_RATE && samples.length > 0;
+  } catch {
+    return false;
+  }
+}
+
+/** A damaged clip is removed, so that its word is recorded or downloaded again. */
 export async function readClip(path: ClipPath): Promise<Uint8Array<ArrayBuffer>> {
   const wav = await clipFiles.read(path);
-  if (wav) return wav;
+  if (wav && isPlayable(wav)) return wav;
   forget([path]);
+  await clipFiles.remove([path]);
   throw new Error('A recording is missing from this device.');
 }
 
