@@ -10,7 +10,7 @@ export interface WordRecorderProps<Word extends RecorderWord> {
   words: readonly Word[];
   /** The key of the word to open on, recorded or not. By default, the first that is unrecorded. */
   startAt?: string;
-  /** Shown above the word until every word is recorded. */
+  /** Shown under the word. */
   note?: string;
   /** Stores a finished 48 kHz WAV. If it rejects, its message is shown and the take can be saved again. */
   onClip: (word: Word, wav: Uint8Array<ArrayBuffer>) => Promise<void>;

@@ -48,4 +48,3 @@ export function makeClip({ frames, samples }: Take): Clip | { rejected: Rejectio
   const levelled = amplify(samples.subarray(from * FRAME_SAMPLES), gainsFor(kept, 10 ** (gainDb / 20)));
   return { startMs: from * FRAME_MS, endMs: to * FRAME_MS, wav: writeWav(levelled, CLIP_SAMPLE_RATE) };
 }
-
