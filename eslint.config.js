@@ -65,6 +65,8 @@ module.exports = [
     files: ['**/*.{js,mjs}'],
     languageOptions: { globals: { __dirname: 'readonly', jest: 'readonly', beforeEach: 'readonly' } },
   },
+  // A Jest mock and a fresh copy of a module can only be had by `require`.
+  { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
   { files: ['e2e/**'], rules: { 'react-hooks/rules-of-hooks': 'off' } },
   {
     files: ['app/**', 'App.tsx'],

@@ -68,7 +68,7 @@ test('a code entered offline waits, never reads as linked, and links by itself l
   await look(page, 'link-waiting');
   await page.context().setOffline(false);
   await expect(text(page, 'Linked to M.K.')).toBeVisible();
-  await expect(text(page, 'Code AAAAAA did not work')).toBeVisible();
+  await expect(text(page, 'AAAAAA: That code did not work')).toBeVisible();
   await look(page, 'linked');
 });
 

@@ -22,7 +22,7 @@ export function WaitingCodes({ childId }: { childId: string }): ReactElement[] {
     }
     if (state !== 'refused') return [];
     return (
-      <Banner key={id} kind="failure" message={`Code ${code} did not work. ${refusal}`}>
+      <Banner key={id} kind="failure" message={`${code}: ${refusal}`}>
         <Button compact look="secondary" label="Dismiss" onPress={() => feeds.remove([id])} />
       </Banner>
     );

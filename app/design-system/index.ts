@@ -19,5 +19,5 @@ export { corner, extent, gap, timing } from './primitives/measures';
 export { FONT_FILES } from './primitives/type';
 export { SchemeContext, useColors } from './semantic/SchemeContext';
 export { listeningColors, schemes, type SchemeName, type Tone } from './semantic/schemes';
-export { messageOf, showFailure, showToast } from './toasts';
+export { messageOf, showFailure, showToast, withdrawOffer } from './toasts';
 export { useGuardedPress } from './useGuardedPress';

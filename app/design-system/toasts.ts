@@ -23,3 +23,8 @@ export function showFailure(error: unknown): void {
 export function hideToast(): void {
   useToasts.setState({ toast: undefined });
 }
+
+/** For a screen that is closing: an Undo that it offered can no longer work. */
+export function withdrawOffer(): void {
+  if (useToasts.getState().toast?.action) hideToast();
+}

@@ -1,6 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
+const GROUNDS = { dark: 'rgb(20, 19, 17)', light: 'rgb(247, 242, 234)' };
 const SIZES = { 320: 568, 430: 932, 820: 1180 };
 
 /** Visible text or controls that stick out at the side, and controls too small for a thumb. */
@@ -23,12 +24,14 @@ function layoutFaults(): string[] {
  */
 export async function look(page: Page, name: string): Promise<void> {
   const size = page.viewportSize()!;
+  await page.locator('button').first().waitFor({ state: 'attached' });
   const picture = async (suffix: string): Promise<void> => {
     await page.evaluate(() => new Promise((drawn) => requestAnimationFrame(() => requestAnimationFrame(drawn))));
     if (process.env.SCREENS) await page.screenshot({ path: `${process.env.SCREENS}/${name}-${suffix}.png` });
   };
   for (const colorScheme of ['light', 'dark'] as const) {
     await page.emulateMedia({ colorScheme });
+    await expect(page.locator('[role=main]')).toHaveCSS('background-color', GROUNDS[colorScheme]);
     await picture(colorScheme);
     const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
     const found = violations.map(({ id, nodes }) => `${id}: ${nodes.map(({ html }) => html.slice(0, 200)).join(' ')}`);

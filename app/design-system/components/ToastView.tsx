@@ -60,5 +60,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.field,
     borderWidth: StyleSheet.hairlineWidth,
   },
-  message: { flex: 1, padding: gap.xs },
+  message: { flex: 1, minWidth: 0, padding: gap.xs },
 });

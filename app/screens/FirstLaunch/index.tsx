@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Mouse } from '@/components/Mouse';
 import { Button, ScreenFrame, Text } from '@/design-system';
 import { role } from '@/stores/preferences';
@@ -18,7 +18,7 @@ export function FirstLaunchScreen(): ReactElement {
       }
     >
       <View style={{ flex: 1, alignItems: 'center', justifyContent: 'center' }}>
-        <Mouse size={220} />
+        <Mouse size={Math.max(96, Math.min(240, useWindowDimensions().height - 470))} />
       </View>
       <Text kind="small" tone="quiet" centred>
         Your child only listens, and need not repeat the words. This is homework from your speech therapist, not a

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import {
   Button,
   Chip,
+  gap,
   Row,
   RowGroup,
   ScreenFrame,
@@ -46,12 +47,13 @@ export function RemindersScreen({ navigation, route }: ParentScreenProps<'Remind
     >
       <PermissionBanner wanted={rings(reminder)} />
       <Section title="Days">
-        <Wrap>
+        <Wrap style={{ columnGap: gap.xs }}>
           {REMINDER_DAYS.map(({ name, weekday }) => (
             <Chip
               key={name}
               label={name.slice(0, 3)}
               aria-label={name}
+              style={{ flexGrow: 1, maxWidth: '24%', paddingHorizontal: gap.xs }}
               selected={weekdays.includes(weekday)}
               onPress={() => toggleDay(weekday)}
             />

@@ -8,6 +8,7 @@ import { createFamilyCollection } from '@/stores/records/familyCollection';
 import { reminders } from '@/stores/reminders';
 import { sessions } from '@/stores/sessions';
 import { ownSettings } from '@/stores/settings';
+import { unsavedLists } from '@/stores/typedWords';
 
 /** A deletion is stored first and kept for good, so a purge that is cut short is finished at the next launch. */
 export const deletions = createFamilyCollection({ name: 'deletion', schema: deletionSchema });
@@ -19,10 +20,10 @@ const isDeleted = (record: Owned): boolean => !!deletions.get(childIdOf(record))
 export const removeDeletedChildren = (): Promise<void> => children.remove(deletions.all().map(({ id }) => id));
 
 async function removeBelongings(goes: (record: Owned) => boolean): Promise<void> {
-  await loadHistory();
+  await Promise.all([loadHistory(), unsavedLists.load()]);
   const staying = lists.all().filter((list) => !goes(list));
   await removeClips(clipsOnlyIn(lists.all().filter(goes), staying));
-  for (const collection of [lists, sessions, ownSettings, reminders, links]) {
+  for (const collection of [lists, sessions, ownSettings, reminders, links, unsavedLists]) {
     const records: Owned[] = collection.all();
     await collection.remove(records.filter(goes).map(({ id }) => id));
   }
