@@ -7,10 +7,15 @@ export const VOICE = join(__dirname, '../fixtures/socks.wav');
 
 /** Waits until the live level shows a word with quiet on both sides, since the voice plays in a loop. */
 export async function hearWord(page: Page): Promise<void> {
-  await page.waitForFunction(`(() => {
-    const bars = document.querySelector('[data-testid=level] path')?.getAttribute('d').match(/v[\\d.]+/g) ?? [];
-    return /_{3}#[#_]*#_{6}/.test(bars.map((bar) => (Number(bar.slice(1)) > 10 ? '#' : '_')).join(''));
-  })()`);
+  await page.getByTestId('level').waitFor();
+  // Also ends when the take does, after its five seconds.
+  await page.evaluate(`new Promise((done) => {
+    const watch = setInterval(() => {
+      const bars = document.querySelector('[data-testid=level] path')?.getAttribute('d').match(/v[\\d.]+/g);
+      const heard = bars?.map((bar) => (Number(bar.slice(1)) > 10 ? '#' : '_')).join('');
+      if (!heard || /_{3}#[#_]*#_{6}/.test(heard)) done(clearInterval(watch));
+    }, 25);
+  })`);
 }
 
 /** Records the word on show with two taps, and waits until it is saved. */

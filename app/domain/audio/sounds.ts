@@ -11,8 +11,8 @@ export interface Sound extends Span {
 }
 
 const BODY_FRAMES = framesIn(60);
-/** Further under the voice than any of its consonants. */
-const AUDIBLE_RANGE_DB = 65;
+/** For each band, further under the voice than any of its consonants. */
+const AUDIBLE_RANGE_DB = [38, 38, 46, 48, 50, 54];
 const TAP = { riseFrames: framesIn(20), fallDb: 10, longest: framesIn(250) };
 const PITCH = { framesTried: 12, framesNeeded: 3 };
 /** Speech starts or stops by this much this quickly. Passing traffic and a fan spinning up do not. */
@@ -27,8 +27,8 @@ function describe(frames: Frame[], span: Span): Sound {
 }
 
 export function findSounds(frames: Frame[], room: Room): Sound[] {
-  const faintest = describe(frames, { from: 0, to: frames.length }).body - AUDIBLE_RANGE_DB;
-  const limits = room.limits.map((limit) => Math.max(limit, faintest));
+  const voice = describe(frames, { from: 0, to: frames.length }).body;
+  const limits = room.limits.map((limit, band) => Math.max(limit, voice - AUDIBLE_RANGE_DB[band]!));
   const spans: Span[] = [];
   frames.forEach(({ bands }, at) => {
     if (!bands.some((level, band) => level > limits[band]!)) return;
