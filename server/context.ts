@@ -1,12 +1,12 @@
 import { createHmac } from 'node:crypto';
 import type { Mailer } from './auth/mailer';
 import { keepOnce } from './db/migrate';
-import type { Db } from './db/tables';
+import type { Database } from './db/tables';
 import { randomToken } from './secrets';
 
 /** Everything that the routes need from the outside world. */
 export interface Context {
-  db: Db;
+  db: Database;
   mailer: Mailer;
   now(): number;
   /** Never given a code, token, word or address. */

@@ -5,7 +5,7 @@ import { buildApp } from './app';
 import { smtpMailer, terminalMailer } from './auth/mailer';
 import { createContext } from './context';
 import { openDatabase, type DatabasePlace } from './db/open';
-import type { Db } from './db/tables';
+import type { Database } from './db/tables';
 import type { Settings } from './settings';
 import { keepSweeping } from './sweep';
 
@@ -15,7 +15,7 @@ const GRACE_MS = 5000;
 export const describePlace = (place: DatabasePlace): string =>
   place.engine === 'sqlite' ? place.file : 'the PostgreSQL database in DATABASE_URL';
 
-async function open(place: DatabasePlace): Promise<Db> {
+async function open(place: DatabasePlace): Promise<Database> {
   try {
     if (place.engine === 'sqlite') mkdirSync(dirname(place.file), { recursive: true, mode: 0o700 });
     return await openDatabase(place);

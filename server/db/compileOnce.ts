@@ -1,5 +1,5 @@
 import { sql, type Compilable, type Expression } from 'kysely';
-import type { Db } from './tables';
+import type { Database, Rows } from './tables';
 
 class Slot<Name> {
   constructor(readonly name: Name) {}
@@ -7,16 +7,14 @@ class Slot<Name> {
 
 export type SlotFor<Values> = <Name extends keyof Values>(name: Name) => Expression<Values[Name]>;
 
-/** For the queries that every poll runs: building the SQL takes Kysely longer than the database needs to answer. */
+/** For the queries that every poll runs: building and planning one takes longer than answering it. */
 export function compileOnce<Values, Row>(
-  db: Db,
+  db: Database,
   build: (slot: SlotFor<Values>) => Compilable<Row>,
-): (values: Values) => Promise<Row[]> {
-  const compiled = build((name) => sql`${new Slot(name)}`).compile();
-  return async (values) => {
-    const parameters = compiled.parameters.map((each) =>
-      each instanceof Slot ? values[each.name as keyof Values] : each,
-    );
-    return (await db.executeQuery<Row>({ ...compiled, parameters })).rows;
-  };
+): (values: Values) => Rows<Row> {
+  const query = build((name) => sql`${new Slot(name)}`).compile();
+  const run = db.prepare(query);
+  const parameters = [...query.parameters];
+  return (values) =>
+    run(parameters.map((each) => (each instanceof Slot ? values[each.name as keyof Values] : each))) as Rows<Row>;
 }

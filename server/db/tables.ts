@@ -1,5 +1,5 @@
 import type { BlobKind } from '@contract/sync';
-import type { Kysely } from 'kysely';
+import type { CompiledQuery, Kysely } from 'kysely';
 
 // Times are milliseconds since 1970. A `body` is JSON, stored as it is sent, so that reading needs no parsing.
 export interface Tables {
@@ -61,5 +61,12 @@ interface GrantColumns {
   expires_at: number | null;
 }
 
+/** The database, or a transaction in it. */
 export type Db = Kysely<Tables>;
+
+export type Rows<Row> = Row[] | Promise<Row[]>;
+/** Turns a query into a prepared statement of the driver's own, which runs outside any transaction. */
+export type Prepare = (query: CompiledQuery) => (parameters: unknown[]) => Rows<unknown>;
+export type Database = Db & { prepare: Prepare };
+
 export type Engine = 'sqlite' | 'postgres';

@@ -1,5 +1,5 @@
 import { compileOnce, type SlotFor } from '@server/db/compileOnce';
-import type { Db, Tables } from '@server/db/tables';
+import type { Database, Tables } from '@server/db/tables';
 import type { Link } from './links';
 
 const PAGE_LISTS = 25;
@@ -17,7 +17,7 @@ const listJson = ({ id, title, assigned_at, received_words }: Delivery): string 
  * Makes the function that answers a poll, as a ListsSinceReply in JSON. A cursor is the random stamp of the last
  * assignment that the family has seen. One that this database never gave matches nothing, so all lists come again.
  */
-export function listDeliverer(db: Db): (link: Link, since: string) => Promise<string> {
+export function listDeliverer(db: Database): (link: Link, since: string) => Promise<string> {
   const assignedAfter = compileOnce(db, (slot: SlotFor<{ childId: string; since: string }>) => {
     const ofChild = db.selectFrom('assignments').where('child_id', '=', slot('childId'));
     const seen = ofChild.select('seq').where('stamp', '=', slot('since'));

@@ -1,6 +1,6 @@
 import { SYNC_LIMITS, type GetBlobsQuery } from '@contract/sync';
 import { compileOnce, type SlotFor } from '@server/db/compileOnce';
-import type { Db } from '@server/db/tables';
+import type { Database } from '@server/db/tables';
 import { jsonArray } from '@server/http/json';
 import { requireLive } from './groups';
 
@@ -11,7 +11,7 @@ import { requireLive } from './groups';
 const CURSOR = /^(\d{1,15})\.(.+)$/;
 
 /** Makes the function that answers a poll, as a BlobPage in JSON. */
-export function blobReader(db: Db): (key: string, query: GetBlobsQuery) => Promise<string> {
+export function blobReader(db: Database): (key: string, query: GetBlobsQuery) => Promise<string> {
   const findGroup = compileOnce(db, (slot: SlotFor<{ key: string; stamp: string; receipt: string }>) => {
     const history = db.selectFrom('group_history').select('seq').where('group_key', '=', slot('key'));
     return db

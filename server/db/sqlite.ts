@@ -1,0 +1,38 @@
+import Sqlite from 'better-sqlite3';
+import { Kysely, SqliteDialect } from 'kysely';
+import type { Database, Prepare, Tables } from './tables';
+
+const CACHED_STATEMENTS = 200;
+// With secure_delete, the recordings of a deleted account do not linger in the file's free pages.
+const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON'];
+
+export function connectSqlite(path: string): Database {
+  const file = new Sqlite(path);
+  for (const pragma of PRAGMAS) file.pragma(pragma);
+
+  // Kysely prepares every query afresh, which costs SQLite more than running it.
+  const statements = new Map<string, Sqlite.Statement>();
+  const database = {
+    close: () => file.close(),
+    get inTransaction() {
+      return file.inTransaction;
+    },
+    prepare(text: string) {
+      if (statements.size > CACHED_STATEMENTS) statements.clear();
+      const statement = statements.get(text) ?? file.prepare(text);
+      statements.set(text, statement);
+      return statement;
+    },
+  };
+  const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
+
+  const prepare: Prepare = (query) => {
+    const statement = file.prepare(query.sql);
+    return (parameters) =>
+      // There is one connection. A read must wait its turn behind a transaction, or it would see uncommitted rows.
+      file.inTransaction
+        ? db.executeQuery({ ...query, parameters }).then(({ rows }) => rows)
+        : statement.all(parameters);
+  };
+  return Object.assign(db, { prepare });
+}
