@@ -1,4 +1,3 @@
-/* global AudioWorkletProcessor, registerProcessor, sampleRate */
 // Runs on the browser's audio thread, and hands the microphone's sound to the page as 16-bit pieces of 50 ms.
 // It is a file of its own because the content security policy allows no script that is made on the fly.
 registerProcessor(

@@ -10,7 +10,7 @@ const BUTTON = 72;
 const BARS = { pitch: 6, width: 3, height: 40, quietDb: -62, loudDb: -16 };
 
 const HINTS: Record<Exclude<RecorderState['phase'], 'recording'>, string> = {
-  idle: 'Tap the microphone and say the word',
+  idle: 'Tap, then say the word',
   starting: 'Getting ready…',
   saving: 'Saving…',
   unsaved: 'Or tap to record it again',

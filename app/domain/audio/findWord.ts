@@ -1,5 +1,5 @@
 import { framesIn, type Frame, type Span } from './frames';
-import { hearRoom } from './room';
+import { hearRoom, type Room } from './room';
 import { findSounds, isKnock, isUnvoicedSpeech, isVoiced, type Sound } from './sounds';
 
 export interface Word {
@@ -12,13 +12,17 @@ export interface Word {
 
 /** A voice further under the loudest one than this is somebody else's, unless it touches the word. */
 const SAME_SPEAKER_DB = 18;
+/** A sound without pitch that stands apart, and further under the voice than this, is a breath. */
+const BREATH_DB = 10;
 /** The silence inside a word: after the /s/ of "stop", and the longer one before a carefully released /p/. */
 const CLOSURE = { before: framesIn(150), after: framesIn(250) };
 const MARGIN = { before: framesIn(100), after: framesIn(130) };
 
-function speechIn(sounds: Sound[], isSpeech: (sound: Sound) => boolean): Sound[] {
-  const loudest = [...sounds].sort((a, b) => b.body - a.body).find(isSpeech);
-  return loudest ? sounds.filter((sound) => sound.body > loudest.body - SAME_SPEAKER_DB && isSpeech(sound)) : [];
+function anchorsAmong(sounds: Sound[], frames: Frame[], room: Room): Sound[] {
+  const voiced = sounds.filter((sound) => isVoiced(frames, sound));
+  const speech = sounds.filter((sound) => voiced.includes(sound) || isUnvoicedSpeech(frames, sound, room));
+  const loudest = Math.max(...(voiced.length > 0 ? voiced : speech).map(({ body }) => body));
+  return speech.filter((sound) => sound.body > loudest - (voiced.includes(sound) ? SAME_SPEAKER_DB : BREATH_DB));
 }
 
 /**
@@ -28,9 +32,7 @@ function speechIn(sounds: Sound[], isSpeech: (sound: Sound) => boolean): Sound[]
 export function findWord(frames: Frame[]): Word | undefined {
   const room = hearRoom(frames);
   const sounds = findSounds(frames, room);
-  let anchors = speechIn(sounds, (sound) => isVoiced(frames, sound) || isUnvoicedSpeech(frames, sound, room));
-  const voiced = anchors.filter((sound) => isVoiced(frames, sound));
-  if (voiced.length > 0) anchors = voiced;
+  const anchors = anchorsAmong(sounds, frames, room);
   if (anchors.length === 0) return undefined;
 
   const voice = Math.max(...anchors.map(({ top }) => top));

@@ -15,6 +15,7 @@ const MARGIN_DB = 5;
 /** A band that flickers, as low noise does, gets a wider margin. */
 const MARGIN_FOR_FLICKER = 1.5;
 const STEADY = { frames: framesIn(300), withinDb: 4 };
+const HELD_SHARE = 0.8;
 
 const levelsOf = (frames: Frame[]): number[] => frames.map(({ level }) => level);
 
@@ -27,7 +28,10 @@ function quietest(frames: Frame[], withinDb: number): Frame[] {
 function withoutStartUp(frames: Frame[]): Frame[] {
   const live = frames.filter(({ level }) => level > DIGITAL_SILENCE_DB);
   if (live.length === frames.length) return frames;
-  return quietest(live, STEADY.withinDb).length >= STEADY.frames ? live : frames;
+  const steady = quietest(live, STEADY.withinDb).length;
+  // Zeros after it too mean a microphone that mutes its own noise, and the steady sound is a held vowel.
+  const isHeldSound = live.at(-1) !== frames.at(-1) && steady > HELD_SHARE * live.length;
+  return steady >= STEADY.frames && !isHeldSound ? live : frames;
 }
 
 export function hearRoom(frames: Frame[]): Room {

@@ -17,7 +17,7 @@ const TAP = { riseFrames: framesIn(20), fallDb: 10, longest: framesIn(250) };
 const PITCH = { framesTried: 12, framesNeeded: 3 };
 /** Speech starts or stops by this much this quickly. Passing traffic and a fan spinning up do not. */
 const EDGE = { db: 9, frames: framesIn(120) };
-const HISS = { frames: framesIn(100), withinDb: 10, overRoomDb: 15, trebleDb: -17 };
+const HISS = { frames: framesIn(100), withinDb: 18, overRoomDb: 15, trebleDb: -17 };
 
 const levelsIn = (frames: Frame[], { from, to }: Span): number[] => frames.slice(from, to).map(({ level }) => level);
 
