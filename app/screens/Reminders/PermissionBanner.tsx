@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Banner, Button } from '@/design-system';
-import { notifications } from '@/services/notifications';
-import { openSettings } from 'expo-linking';
+import { openSystemSettings } from '@/services/systemSettings';
 import { askToNotify, useNotificationPermission } from '@/stores/reminders/schedule';
 
 export function PermissionBanner({ wanted }: { wanted: boolean }): ReactElement | null {
@@ -14,14 +13,14 @@ export function PermissionBanner({ wanted }: { wanted: boolean }): ReactElement 
     );
   }
   if (permission !== 'denied') return null;
-  if (notifications.onlyWhileOpen) {
+  if (!openSystemSettings) {
     const message =
       "Notifications are turned off. Allow them in the browser's site settings, or reminders show only in this page.";
     return <Banner kind="warning" message={message} />;
   }
   return (
     <Banner kind="warning" message="Notifications are turned off, so reminders cannot show on this device.">
-      <Button compact look="secondary" label="Open settings" onPress={openSettings} />
+      <Button compact look="secondary" label="Open settings" onPress={openSystemSettings} />
     </Banner>
   );
 }
