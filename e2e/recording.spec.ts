@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { readWav } from '@contract/wav';
+import { toneClip } from '@server/testing/callers';
 import { look } from './support/look';
 import { button, heading, press, text } from './support/screen';
 import { family, seed, storedClipPaths, storedRecords } from './support/seed';
@@ -94,4 +95,21 @@ test('on a full device the take waits, and is saved once there is room', async (
   await press(page, 'Save again');
   await expect(heading(page, 'boot')).toBeVisible();
   expect(await storedClipPaths(page)).toHaveLength(1);
+});
+
+test("a family device's list is recorded here, and any word can be replayed and redone", async ({ device }) => {
+  const page = await device({ microphone: VOICE });
+  const words = ['bal', 'kindercarnavalsoptocht in de stad'];
+  const made = family({ words, clip: (_, at) => (at === 0 ? toneClip(3) : undefined) });
+  made.lists[0]!.updatedBy = `other-${made.lists[0]!.updatedBy}`;
+  await seed(page, made);
+  await press(page, 'Record on this device');
+  await expect(text(page, 'Recordings stay on the device that made them')).toBeVisible();
+  await look(page, 'record-elsewhere');
+  await press(page, 'All words', 'Replay bal', 'Stop bal', 'Redo bal');
+  await recordWord(page);
+  await expect(text(page, '2 of 2')).toBeVisible();
+  const [redone, ...others] = await storedClips(page);
+  expect(others).toEqual([]);
+  expect(redone!.samples.length).not.toBe(3 * 48000);
 });

@@ -1,7 +1,7 @@
 import { decibels, powerOf, type Frame } from './frames';
 
 /** Frames further under the word's average than this are its pauses. */
-const GATE_DB = 14;
+const GATE_DB = 13;
 /** The ear hears treble about 4 dB louder, as in the K-weighting of ITU-R BS.1770. */
 const TREBLE_WEIGHT = 2.5;
 
