@@ -1,8 +1,9 @@
 import type { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Banner, corner, Sheet, Spinner, Text, useColors } from '@/design-system';
+import { Banner, Button, corner, Sheet, Spinner, Text, useColors } from '@/design-system';
 import { camera } from '@/services/camera';
+import { openSystemSettings } from '@/services/systemSettings';
 
 interface Props {
   title: string;
@@ -68,7 +69,9 @@ export function CameraSheet({ title, hint, otherwise, onQrCode, footer, instead,
         <Banner
           kind="warning"
           message={`The camera is not allowed, or there is none. Allow it in your settings, or ${otherwise}.`}
-        />
+        >
+          {openSystemSettings && <Button compact look="secondary" label="Open settings" onPress={openSystemSettings} />}
+        </Banner>
       )}
       {!instead && stage.name === 'failed' && (
         <Banner kind="warning" message={`The camera could not start. Try again, or ${otherwise}.`} />

@@ -1,4 +1,5 @@
 import { MAX_LIST_WORDS, MAX_WORD_LENGTH, tidy, wordKey } from '@contract/text';
+import { wordsOfBareList } from './reader/bareList';
 import { linesOf } from './reader/lines';
 import { piecesOf } from './reader/pieces';
 import { listedPieces } from './reader/surroundings';
@@ -39,12 +40,23 @@ function limitOf(words: string[]): string | undefined {
   );
 }
 
+function readingOf(found: string[], others: string[]): WordListReading {
+  const words = distinct(found);
+  return { words, setAside: distinct(others), limit: limitOf(words) };
+}
+
 /** Finds the words in whatever was typed, pasted or scanned. A line in `exact` is one word, just as it stands. */
 export function readWordList(text: string, exact: readonly string[] = []): WordListReading {
   if (text.length > MAX_TEXT_LENGTH) return { words: [], setAside: [], limit: TEXT_TOO_LONG };
-  const pieces = readTables(linesOf(text, new Set(exact))).flatMap(piecesOf);
+  const settled = new Set(exact);
+  const bare = wordsOfBareList(text, settled);
+  if (bare) return readingOf(bare, []);
+  const pieces = readTables(linesOf(text, settled)).flatMap(piecesOf);
   const listed = listedPieces(pieces);
-  const words = distinct(pieces.flatMap((piece) => (listed.has(piece) ? piece.words : [])));
+  const words = pieces.flatMap((piece) => (listed.has(piece) ? piece.words : []));
   const others = pieces.filter((piece) => !listed.has(piece) && /[\p{L}\p{N}]/u.test(piece.text));
-  return { words, setAside: distinct(others.map((piece) => piece.text)), limit: limitOf(words) };
+  return readingOf(
+    words,
+    others.map((piece) => piece.text),
+  );
 }

@@ -1,6 +1,6 @@
 // Browsers only. Tesseract reads scans, so a photo is first made to look like one.
 import { breathe } from '@/domain/turns';
-import { eraseRules, evenLight, tiltOf, type Grey } from '@/domain/wordLists/sheet/picture';
+import { eraseRules, eraseTickBoxes, evenLight, tiltOf, type Grey } from '@/domain/wordLists/sheet/picture';
 
 const LONG_SIDE = 2000;
 
@@ -11,14 +11,14 @@ function greyOf(image: HTMLImageElement, tilt: number, longSide: number): Grey {
   const height = Math.ceil(scale * (image.width * sin + image.height * cos));
   const canvas = Object.assign(document.createElement('canvas'), { width, height });
   const pen = canvas.getContext('2d', { willReadFrequently: true })!;
+  // Paper lies under a screenshot's clear parts, and in the corners that turning adds.
+  pen.fillStyle = 'white';
+  pen.fillRect(0, 0, width, height);
   pen.imageSmoothingQuality = 'high';
   pen.translate(width / 2, height / 2);
   pen.rotate(-tilt);
   pen.scale(scale, scale);
   pen.translate(-image.width / 2, -image.height / 2);
-  // Under a screenshot's clear parts lies paper. The corners that turning adds stay black, like a desk.
-  pen.fillStyle = 'white';
-  pen.fillRect(0, 0, image.width, image.height);
   pen.drawImage(image, 0, 0);
   const { data } = pen.getImageData(0, 0, width, height);
   const pixels = new Uint8ClampedArray(width * height);
@@ -27,7 +27,7 @@ function greyOf(image: HTMLImageElement, tilt: number, longSide: number): Grey {
   return { width, height, pixels };
 }
 
-/** The photo upright, evenly lit and without ruled lines, as a PGM file, which needs no encoding. */
+/** The photo upright, evenly lit and without lines or boxes, as a PGM file, which needs no encoding. */
 export async function cleanPhoto(uri: string): Promise<Blob> {
   const image = Object.assign(new Image(), { src: uri });
   await image.decode();
@@ -35,6 +35,6 @@ export async function cleanPhoto(uri: string): Promise<Blob> {
   await breathe();
   const upright = greyOf(image, tilt, LONG_SIDE);
   await breathe();
-  const { width, height, pixels } = eraseRules(evenLight(upright));
+  const { width, height, pixels } = eraseTickBoxes(eraseRules(evenLight(upright)));
   return new Blob([`P5\n${width} ${height}\n255\n`, pixels]);
 }

@@ -3,7 +3,8 @@ import type { SeenWord } from '@/domain/wordLists/sheet/layout';
 import { cleanPhoto } from './cleanPhoto';
 import type { SheetReader } from './types';
 
-const LEAST_CONFIDENCE = 45;
+/** A speck is easily read as a letter or two, so those must be clearer. */
+const isClear = ({ text, confidence }: Word): boolean => confidence >= (text.length > 2 ? 45 : 60);
 
 async function startWorker(): Promise<Worker> {
   const { createWorker, OEM, PSM } = await import('tesseract.js');
@@ -45,7 +46,7 @@ export function openSheetReader(): SheetReader {
       const [worker, page] = await Promise.all([starting, cleanPhoto(photoUri)]);
       const { data } = await worker.recognize(page, {}, { text: false, blocks: true });
       const lines = (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap((paragraph) => paragraph.lines);
-      return lines.flatMap(({ words }) => words.filter(({ confidence }) => confidence >= LEAST_CONFIDENCE).map(seen));
+      return lines.flatMap(({ words }) => words.filter(isClear).map(seen));
     },
     close: () => void running.then((worker) => worker?.terminate()),
   };

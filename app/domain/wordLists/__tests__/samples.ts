@@ -197,6 +197,36 @@ export const SHEETS: Sample[] = [
   ['a line of words with only spaces', 'bal boot bed', 'bal boot bed'],
 ];
 
+export const ODD_ONES: Sample[] = [
+  [
+    'a sign-off under emoji bullets',
+    'Hey! For this week:\n🐍 snake\n⭐ star\n🥄 spoon\nGood luck 💪',
+    'snake|star|spoon',
+  ],
+  ['a category above each row', 'Animals\ncat, dog, cow\nFood\ncake, corn, carrot', 'cat|dog|cow|cake|corn|carrot'],
+  ["a child's name as the title", "Noah's list\nfan\nfive\nfoot", 'fan|five|foot'],
+  ['a chat with names and no times', 'Alex: hi\nAlex: moon, mop, milk\nSam: thanks!', 'moon|mop|milk'],
+  [
+    'a chat with the time above each message',
+    'Alex Smith, [04.01.2027 16:02]\nmoon\nmop\n\nSam, [04.01.2027 16:05]\nthanks',
+    'moon|mop',
+  ],
+  [
+    'a sentence wrapped over lines',
+    'Hi Sam,\n\nI have put the new list below and it would be great if you could go\nthrough it together at bedtime, or whenever suits you both\nbest.\n\nzip\nzoo\n\nAlex',
+    'zip|zoo',
+  ],
+  ['a list in brackets', '["cat", "dog", "cow"]', 'cat|dog|cow'],
+  ['the sound marked inside the word', '(k)at, (k)oe, ma(k)en', 'kat|koe|maken'],
+  ['a separator line above CSV', 'sep=;\nwoord;klank\nvis;v\nvos;v', 'vis|vos'],
+  ['a form in a table', 'Name\tMia\nDate\t4 Jan\n\ncat\tkey\ncow\tcup', 'cat|key|cow|cup'],
+  ['a greeting with no name', 'Hallo,\n\nHet ging goed vandaag!\n\nbloem\nblad\nblauw\n\nAnne', 'bloem|blad|blauw'],
+  ['a list that trails off', 'cup, cap, cape, etc.', 'cup|cap|cape'],
+  ['a greeting on the same line', 'Hi Sam, cat, key, cow', 'cat|key|cow'],
+  ['a remark on the same line', 'The words this week are: cat, key and cow, and please listen daily.', 'cat|key|cow'],
+  ['an HTML list', '<ul><li>cat</li><li>key</li></ul>', 'cat|key'],
+];
+
 /** Every entry is a word, one a line or with commas between, in any order and either letter case. */
 export const CLEAN_LISTS = [
   'hi|bye|thanks|thank you|name|date|week|hello|please|sorry|yes|no|ok',

@@ -37,12 +37,10 @@ function courtesyBelongs(place: Place): boolean {
   const isRemark =
     scene.message &&
     (isAlone(place) || near(-1)?.kind === 'talk' || (!peer(1) && near(1)?.kind === 'talk' && !peer(-2)));
-  const endsInComma = piece.text.endsWith(',') && odd.end;
-  return (
-    [odd.capital, odd.end, odd.shape, namesSomeone, scene.message, isRemark, endsInComma && scene.wrapped].filter(
-      Boolean,
-    ).length < 2
-  );
+  const closesList = scene.wrapped && (odd.shape || (odd.capital && !peer(1)));
+  const endsInComma = scene.wrapped && odd.end && piece.text.endsWith(',');
+  const oddities = [odd.capital, odd.end, odd.shape, namesSomeone, scene.message, isRemark, closesList, endsInComma];
+  return oddities.filter(Boolean).length < 2;
 }
 
 /** Phrases to listen to come in runs: "I see a cat. / I see a key." */
@@ -104,6 +102,9 @@ function wordsBelong(place: Place): boolean {
   if (endsWrappedSentence && odd.end && piece.words.length < 2) return false;
   if (piece.words.length > 1 || !startsWithCapital(piece)) return true;
   if (scene.style.marked) return false;
+  const headsRow = (steps: number): boolean =>
+    near(steps)?.words.length === 1 && startsWithCapital(near(steps)!) && (near(steps + 1)?.words.length ?? 0) > 2;
+  if (odd.capital && headsRow(0) && (headsRow(-2) || headsRow(2))) return false;
   if (!scene.wrapped)
     return !(odd.capital && isAlone(place) && !!near(1) && near(1)?.line.block === near(2)?.line.block);
   if (odd.shape) return false;

@@ -34,6 +34,8 @@ const FIELD = startingWith(`
   opmerking(?:en)?|let op|instructies?|uitleg|doel|next (?:appointment|session)|volgende afspraak
 `);
 
+const FORM_ROW_OR_FILE_MARK = /^(?:Name|Naam|Therapist|Logopediste?)\t\p{Lu}[^\t]*$|^sep=.?$|^```/u;
+
 export const hasAddressOrDate = (text: string): boolean => ADDRESSES_AND_DATES.test(text);
 
 export const opensEarlierMessage = (text: string): boolean => EARLIER_MESSAGE.test(text);
@@ -43,5 +45,5 @@ export function isFurniture(text: string): boolean {
   const bare = text.replace(/^[*_[(\s]+/, '');
   const label = FIELD.exec(bare)?.[0];
   const isField = label !== undefined && /^\**\s?(?::|_{2}|\.{4}|…{2})/.test(bare.slice(label.length));
-  return isField || NOTICES.test(bare) || opensEarlierMessage(text);
+  return isField || FORM_ROW_OR_FILE_MARK.test(text) || NOTICES.test(bare) || opensEarlierMessage(text);
 }

@@ -34,7 +34,7 @@ export const mayBeLabel = (token: string): boolean => HINTS.has(token);
 
 export function isHeading(text: string): boolean {
   const tokens = tokensOf(text);
-  if (tokens.some(isTerm) || COUNTED.test(text) || SOUND.test(text)) return true;
+  if (tokens.some(isTerm) || COUNTED.test(text) || SOUND.test(text) || /['’]s (?:list|lijst)/i.test(text)) return true;
   if (tokens.length < 2) return false;
   if (tokens.some((token) => ALWAYS_IN_COMPANY.has(token))) return true;
   const others = tokens.filter((token) => !GLUE.has(token) && token.length > 1 && !/^\d/.test(token));

@@ -11,6 +11,9 @@ export interface Items {
 
 const NOTE =
   /\([^()]{0,120}\)|\[[^[\]]{0,120}\]|\{[^{}]{0,120}\}|<[a-zA-Z/][^<>]{0,60}>|(?<=\p{L}[ \t:=–—-]{1,4})(?<=\s)\/[^\s/,;][^/,;]{0,30}(?<! )\/(?!\p{L})|(?<= )(?:[x×] ?\d{1,2}|\d{1,2} ?[x×])(?![\p{L}\d])/gu;
+const BRACKETED_LIST = /^[[({]([^[\](){},]+,[^[\](){},]+,[^[\](){}]+)[\])}]$/;
+/** The target sound picked out inside its word: "(k)at". */
+const MARKED_SOUND = /[([](\p{L}{1,3})[)\]](?=\p{L})/gu;
 const SEPARATOR = /[,;\t|、，；،•·●▪☐□]| {2}|_{3}|\.{4}|\p{Extended_Pictographic}/u;
 const PAIR = /(?<=\S) (?:-+|vs?\.?|versus|tegenover|[=~+]) (?=\S)|[–—/\\→↔⇒⇔⟶←]|<?[-=]{1,2}>| [<>] /i;
 const AND = / (?:and|en|&|or) /i;
@@ -38,6 +41,7 @@ export function bare(text: string): string {
 
 function cutAtLastAnd(cells: string[]): string[] {
   const [last = '', earlier] = [cells.at(-1)?.trim(), cells.slice(0, -1)];
+  if (/^(?:etc|enz)\.?$/i.test(last)) return earlier;
   const afterComma = /^(?:and|en|&|or) (.+)/i.exec(last)?.[1];
   if (afterComma) return [...earlier, afterComma];
   const sides = `${last} `.split(AND);
@@ -48,10 +52,13 @@ function cutAtLastAnd(cells: string[]): string[] {
 export function itemsOf(text: string): Items {
   const notes: string[] = [];
   const words: string[] = [];
-  const noted = text.replace(NOTE, (note) => {
-    if (hasLetter(note)) notes.push(note);
-    return '\0';
-  });
+  const noted = text
+    .replace(BRACKETED_LIST, '$1')
+    .replace(MARKED_SOUND, '$1')
+    .replace(NOTE, (note) => {
+      if (hasLetter(note)) notes.push(note);
+      return '\0';
+    });
   const cells = noted
     .replace(/ ?\0/g, '')
     .split(SEPARATOR)

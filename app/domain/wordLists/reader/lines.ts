@@ -17,7 +17,7 @@ export interface Line {
   sender?: string;
 }
 
-const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]|<br ?\/?>/;
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]|<\/?(?:br|li|ul|ol|p|div|tr|td) ?\/?>/;
 const INVISIBLE = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const ODD_SPACE = /[\u00A0\u2000-\u200A\u202F\u3000]|&nbsp;/g;
 const RULE = /^[-=_*~—–+|: ]{3,}$/;
@@ -32,7 +32,7 @@ const BULLET =
   /^(?:(?:[-–—*+>]+ |[-–—§•◦▪▫■□●○‣⁃·∙☐☑☒✓✔✅❏❑➢➤►▶→★☆\uE000-\uF8FF]\uFE0F?|\[[ xX]?\]|o(?=\t| {2}))\s*){1,4}/;
 const NUMBER = String.raw`[(#]?\d{1,3}(?:\.?\)|\.(?!\d)|:(?!\d)| ?[-–] |-(?=\p{L}{2})|\uFE0F?\u20E3)|#\d{1,3} |[①-⑳]`;
 const BARE_NUMBER = String.raw`\d{1,3} (?=\p{L})`;
-const LETTER = String.raw`\(?(?:[a-zA-Z]|[ivx]{2,4})\)`;
+const LETTER = String.raw`(?!\(\w\)\p{L})\(?(?:[a-zA-Z]|[ivx]{2,4})\)`;
 const DOTTED_LETTER = String.raw`(?:[a-zA-Z]|[ivx]{2,4}|[IVX]{2,4})\.\s`;
 
 /** "3 bears" and "T. rex" are words, unless the text counts 1, 2, 3 or a, b in that way. */

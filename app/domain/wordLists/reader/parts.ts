@@ -61,6 +61,23 @@ function listInsideSentence(text: string): Part[] | undefined {
   return [aside('heading', lead), ...listParts(list, items), aside('note', trail)];
 }
 
+/** "Hi Sam, cat, key, cow" and "cat, key and cow, and please listen daily." */
+function listBesideClause(text: string): Part[] | undefined {
+  const [first, last] = [text.indexOf(', '), text.lastIndexOf(', ')];
+  if (first === last) return undefined;
+  const listIn = (part: string): Part[] | undefined => {
+    const items = itemsOf(part);
+    return items.words.length > 2 && items.words.every(isPlain) && !courtesyOf(part)
+      ? listParts(part, items)
+      : undefined;
+  };
+  const [opening, closing] = [text.slice(0, first + 1), text.slice(last + 2)];
+  const afterGreeting = courtesyOf(opening)?.sure && listIn(text.slice(first + 2));
+  if (afterGreeting) return [aside('talk', opening), ...afterGreeting];
+  const beforeRemark = closing.includes(' ') && sentenceLikeness(closing) === 'sure' && listIn(text.slice(0, last));
+  return beforeRemark ? [...beforeRemark, aside('talk', closing)] : undefined;
+}
+
 /** Several entries, or one with an explanation, that leave no room for doubt. */
 function isClearlyList(text: string, words: string[]): boolean {
   const [first = ''] = words;
@@ -85,7 +102,7 @@ export function judge(text: string): Part[] {
   if (courtesy) return [{ kind: 'courtesy', text, words, signsOff: courtesy.signsOff }];
   if (hasAddressOrDate(text) || isTickGridHeader(text)) return [aside('furniture', text)];
 
-  const inside = listInsideSentence(text);
+  const inside = listInsideSentence(text) ?? listBesideClause(text);
   if (inside) return inside;
   if (isClearlyList(text, words)) return listParts(text, items);
 

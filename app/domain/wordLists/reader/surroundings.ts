@@ -9,13 +9,17 @@ const wordCount = (pieces: Piece[]): number => pieces.reduce((sum, { words }) =>
 
 function sceneOf(pieces: Piece[]): Scene {
   const sure = pieces.filter(({ kind }) => kind === 'words');
-  const message = pieces.some(
-    ({ kind, text, line }) =>
-      kind === 'talk' ||
-      line.sender !== undefined ||
-      (kind === 'heading' && lengthInWords(text) > 4) ||
-      (kind === 'furniture' && opensEarlierMessage(text)),
-  );
+  const isGreeted =
+    pieces[0]?.kind === 'courtesy' && /^\p{Lu}\p{L}+,$/u.test(pieces[0].text) && !pieces[1]?.text.endsWith(',');
+  const message =
+    isGreeted ||
+    pieces.some(
+      ({ kind, text, line }) =>
+        kind === 'talk' ||
+        line.sender !== undefined ||
+        (kind === 'heading' && lengthInWords(text) > 4) ||
+        (kind === 'furniture' && (opensEarlierMessage(text) || /\d:\d\d/.test(text))),
+    );
   const wrapped = message || pieces.some(({ words }) => words.length === 0);
   // A signature can have more lines than the list, so the style is taken from above it.
   const end = pieces.findLastIndex(({ signsOff }) => signsOff);

@@ -6,6 +6,7 @@ export interface Grey {
 }
 
 const INK = 140;
+const FAINT_INK = 215;
 const PATCHES_ALONG = 60;
 
 /** Measures each pixel against the paper around it, which takes out shadows and turns a dark desk white. */
@@ -13,13 +14,19 @@ export function evenLight({ width, height, pixels }: Grey): Grey {
   const patch = Math.ceil(Math.max(width, height) / PATCHES_ALONG);
   const columns = Math.ceil(width / patch);
   const rows = Math.ceil(height / patch);
-  const paper = new Uint8Array(columns * rows).fill(1);
+  const brightest = new Uint8Array(columns * rows);
   for (let y = 0; y < height; y += 2) {
     for (let x = 0; x < width; x += 2) {
       const at = Math.floor(y / patch) * columns + Math.floor(x / patch);
-      paper[at] = Math.max(paper[at]!, pixels[y * width + x]!);
+      brightest[at] = Math.max(brightest[at]!, pixels[y * width + x]!);
     }
   }
+
+  // A patch on the edge of the page takes its darker neighbour's light, or the desk in it would pass for ink.
+  const paper = brightest.map((own, at) => {
+    const around = [-columns, 0, columns].flatMap((row) => [-1, 0, 1].map((step) => brightest[at + row + step] ?? own));
+    return Math.min(...around);
+  });
 
   /** The two patches whose centres a position lies between, and how far along it is. */
   const between = (position: number, count: number): [number, number, number] => {
@@ -73,7 +80,7 @@ export function eraseRules({ width, height, pixels }: Grey): Grey {
   function eraseAlong(start: number, step: number, length: number, sideways: number): void {
     let run = 0;
     for (let index = 0; index <= length; index++) {
-      if (index < length && pixels[start + index * step]! < 215) run++;
+      if (index < length && pixels[start + index * step]! < FAINT_INK) run++;
       else {
         for (let back = run > longest ? run : 0; back > 0; back--) {
           const at = start + (index - back) * step;
@@ -86,4 +93,57 @@ export function eraseRules({ width, height, pixels }: Grey): Grey {
   for (let y = 0; y < height; y++) eraseAlong(y * width, 1, width, width);
   for (let x = 0; x < width; x++) eraseAlong(x, width, height, 1);
   return { width, height, pixels: erased };
+}
+
+interface Bounds {
+  left: number;
+  right: number;
+  top: number;
+  bottom: number;
+}
+
+/** The bounds of the connected ink that `start` is part of. It is wiped from `unvisited` on the way. */
+function blotAt(start: number, unvisited: Uint8ClampedArray, width: number): Bounds {
+  const bounds = { left: width, right: 0, top: Infinity, bottom: 0 };
+  const waiting = [start];
+  for (let at = waiting.pop(); at !== undefined; at = waiting.pop()) {
+    if (!(unvisited[at]! < FAINT_INK)) continue;
+    unvisited[at] = 255;
+    bounds.left = Math.min(bounds.left, at % width);
+    bounds.right = Math.max(bounds.right, at % width);
+    bounds.top = Math.min(bounds.top, Math.floor(at / width));
+    bounds.bottom = Math.max(bounds.bottom, Math.floor(at / width));
+    waiting.push(at - 1, at + 1, at - width, at + width);
+  }
+  return bounds;
+}
+
+/** A square with ink in all four corners and none inside. The corners of an O or a D are round. */
+function isTickBox({ width, pixels }: Grey, { left, right, top, bottom }: Bounds): boolean {
+  const [wide, high] = [right - left, bottom - top];
+  if (wide < 12 || Math.abs(wide - high) > 0.15 * wide) return false;
+  const isInk = (across: number, down: number): boolean =>
+    pixels[Math.round(top + down * high) * width + Math.round(left + across * wide)]! < FAINT_INK;
+  const [edges, inside] = [
+    [0.06, 0.94],
+    [0.3, 0.5, 0.7],
+  ];
+  const hasSides = edges.every((edge) =>
+    [0.07, 0.3, 0.5, 0.7, 0.93].every((along) => isInk(edge, along) && isInk(along, edge)),
+  );
+  return hasSides && !inside.some((across) => inside.some((down) => isInk(across, down)));
+}
+
+/** Whitens empty tick boxes, which would be read as letters. */
+export function eraseTickBoxes(picture: Grey): Grey {
+  const { width, pixels } = picture;
+  const [unvisited, erased] = [pixels.slice(), pixels.slice()];
+  for (let at = 0; at < unvisited.length; at++) {
+    if (unvisited[at]! >= FAINT_INK) continue;
+    const blot = blotAt(at, unvisited, width);
+    if (!isTickBox(picture, blot)) continue;
+    for (let y = blot.top - 2; y <= blot.bottom + 2; y++)
+      erased.fill(255, Math.max(0, y * width + blot.left - 2), Math.max(0, y * width + blot.right + 3));
+  }
+  return { ...picture, pixels: erased };
 }
