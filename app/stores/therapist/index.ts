@@ -25,3 +25,14 @@ export {
   type Draft,
 } from './lists';
 export { deleteAccount, resumeSession, signedIn, signIn, signOut, unsentCount } from './session';
+export { useDesk } from './desk';
+export {
+  refreshShelves,
+  useKeepInSync,
+  useSendFailure,
+  useSessionExpired,
+  useShelfLoaded,
+  useShelfQuery,
+  useUnsent,
+} from './refresh';
+export { describeRefused, discardRefused, keepAsNewDraft, retryRefused, useRefused } from './refusals';
