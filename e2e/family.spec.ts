@@ -1,4 +1,6 @@
 import { randomBytes } from 'node:crypto';
+import { signInTherapist } from '@server/testing/callers';
+import { linkWithCode } from './support/link';
 import { holdStop, playUntil, watchPlayback } from './support/listening';
 import { look } from './support/look';
 import { digitsOn, enterCode, openFamilyDevices, pair, showCode } from './support/pairing';
@@ -135,4 +137,19 @@ test('pairing fails safely when the server swaps a key, and leaving the screen b
   await enterCode(joiner, code);
   await expect(joiner.getByRole('textbox')).toHaveAttribute('aria-invalid', 'true');
   expect(server.requests.filter(({ url }) => /^\/(sync|pairing\/secret)/.test(url))).toEqual([]);
+});
+
+test("a therapist's link travels, so the second device downloads the clips by itself", async ({ device, server }) => {
+  const therapist = await signInTherapist(server);
+  const child = await therapist.addChild('W.');
+  await therapist.assign(child.id, (await therapist.publish('Week 1', WORDS)).id);
+  const { host, joiner } = await twoDevices(device, family({ name: NAME }));
+  await pair(host, joiner);
+  for (const page of [host, joiner]) await press(page, 'Back', 'Back');
+  await linkWithCode(host, child.code, NAME);
+  await expect(button(joiner, 'Start listening')).toBeVisible({ timeout: 30_000 });
+  expect(await storedClipPaths(joiner)).toHaveLength(WORDS.length);
+  expect(await storedRecords(joiner, 'list')).toHaveLength(1);
+  await press(joiner, new RegExp(NAME));
+  await expect(text(joiner, /Linked to W\./)).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
-import { messageOf, showToast } from '@/design-system';
+import { messageOf } from '@/design-system';
 import type { PairingStep } from '@/domain/family';
 import { beginPairing, type Pairing } from '@/stores/family/pairing';
 
@@ -45,7 +45,6 @@ export function usePairing(): PairingControls {
       pairing.linked.then(
         () => {
           if (current.current === pairing) setState({});
-          showToast('Devices linked');
         },
         (error: unknown) => {
           if (current.current !== pairing) started();
