@@ -2,6 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
+  // `npm run test:install` runs these, since they take minutes and need the registry.
+  testIgnore: '**/e2e/install/**',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
   workers: '50%',

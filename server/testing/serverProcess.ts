@@ -1,5 +1,5 @@
 import { buildSync } from 'esbuild';
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcessWithoutNullStreams } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
@@ -33,11 +33,13 @@ export interface ServerProcess {
 }
 
 /** Starts a bundled server on a free loopback port, with no settings but those given. */
-export async function startServerProcess(file: string, env: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [file], {
-    cwd: dirname(file),
-    env: { NODE_ENV: 'production', PORT: '0', ...env },
-  });
+export const startServerProcess = (file: string, env: Record<string, string>): Promise<ServerProcess> =>
+  watchServer(
+    spawn(process.execPath, [file], { cwd: dirname(file), env: { NODE_ENV: 'production', PORT: '0', ...env } }),
+  );
+
+/** Waits until a server that has just been spawned says where it listens. */
+export async function watchServer(child: ChildProcessWithoutNullStreams): Promise<ServerProcess> {
   const exited = new Promise<number | null>((resolve) => child.on('close', resolve));
   let output = '';
   let readUpTo = 0;
