@@ -27,12 +27,19 @@ export function connectSqlite(path: string): Database {
   const db = new Kysely<Tables>({ dialect: new SqliteDialect({ database }) });
 
   const prepare: Prepare = (query) => {
-    const statement = file.prepare(query.sql);
+    // The driver makes arrays far faster than it makes objects.
+    const statement = file.prepare<unknown[], unknown[]>(query.sql).raw();
+    const names = statement.columns().map((column) => column.name);
+    function named(values: unknown[]): unknown {
+      const row: Record<string, unknown> = {};
+      names.forEach((name, index) => (row[name] = values[index]));
+      return row;
+    }
     return (parameters) =>
       // There is one connection. A read must wait its turn behind a transaction, or it would see uncommitted rows.
       file.inTransaction
         ? db.executeQuery({ ...query, parameters }).then(({ rows }) => rows)
-        : statement.all(parameters);
+        : statement.all(parameters).map(named);
   };
   return Object.assign(db, { prepare });
 }

@@ -4,10 +4,14 @@ import { Refusal } from './refusal';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
 
-/** Sends text that is JSON already. */
-export const sendJson = (reply: FastifyReply, json: string): FastifyReply => reply.type(JSON_TYPE).send(json);
+/** For a handler to return text that is JSON already. Returning the reply instead would watch its stream, at a cost. */
+export function asJson(reply: FastifyReply, json: string): string {
+  reply.type(JSON_TYPE);
+  return json;
+}
 
-export const jsonArray = (rows: { body: string }[]): string => `[${rows.map((row) => row.body).join(',')}]`;
+/** The one row of an outer join that found nothing gives an empty array. */
+export const jsonArray = (rows: { body: string | null }[]): string => `[${rows.map((row) => row.body).join(',')}]`;
 
 function hasTooManyValues(text: string): boolean {
   const separator = /[,[{]/g;

@@ -2,7 +2,7 @@ import { idParamsSchema } from '@contract/ids';
 import { libraryWordBodySchema } from '@contract/library';
 import { changeAccount } from '@server/auth/account';
 import { therapistsOnly } from '@server/auth/sessions';
-import { jsonArray, sendJson } from '@server/http/json';
+import { jsonArray, asJson } from '@server/http/json';
 import type { Routes } from '@server/http/routes';
 import { deleteWord, saveWord } from './words';
 
@@ -25,7 +25,7 @@ export const libraryRoutes: Routes = (api, context) => {
       .where('unused_since', 'is', null)
       .orderBy('id')
       .execute();
-    return sendJson(reply, `{"words":${jsonArray(words)},"clips":${JSON.stringify(clips)}}`);
+    return asJson(reply, `{"words":${jsonArray(words)},"clips":${JSON.stringify(clips)}}`);
   });
 
   api.put(

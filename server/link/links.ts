@@ -1,19 +1,27 @@
-import type { Grant } from '@contract/link';
-import type { ListeningSettings } from '@contract/listeningSettings';
 import type { Context } from '@server/context';
 import { compileOnce, type SlotFor } from '@server/db/compileOnce';
-import type { Db } from '@server/db/tables';
+import type { Db, Tables } from '@server/db/tables';
 import { Refusal } from '@server/http/refusal';
 import { hashToken } from '@server/secrets';
+import type { Nullable } from 'kysely';
 
-export interface Link {
-  grant: Grant;
-  /** The child or the list that the token opens. */
-  targetId: string;
-  /** The cursor of a family that has everything. */
-  head: string;
-  createdAt: number;
+export const GRANT_COLUMNS = ['label', 'settings', 'title', 'expires_at'] as const;
+
+/** A link to a child has the first two, and a link to a list the last two. */
+type GrantRow = Nullable<Pick<Tables['children'] & Tables['lists'] & Tables['links'], (typeof GRANT_COLUMNS)[number]>>;
+
+type Link = GrantRow & Pick<Tables['links'], 'child_id' | 'list_id'>;
+
+export function requireOpen<Row extends GrantRow>(link: Row | undefined, now: number): Row {
+  if (link && (link.expires_at === null || link.expires_at > now)) return link;
+  throw new Refusal('link_gone', 'The link with the therapist has ended.');
 }
+
+/** A Grant in JSON. */
+export const grantJson = ({ label, settings, title, expires_at }: GrantRow): string =>
+  expires_at === null
+    ? `{"kind":"child","label":${JSON.stringify(label)},"settings":${settings}}`
+    : JSON.stringify({ kind: 'list', title, expiresAt: new Date(expires_at) });
 
 export function linkFinder({ db, now }: Context): (token: string) => Promise<Link> {
   const find = compileOnce(db, (slot: SlotFor<{ tokenHash: string }>) =>
@@ -21,29 +29,16 @@ export function linkFinder({ db, now }: Context): (token: string) => Promise<Lin
       .selectFrom('links')
       .leftJoin('children', 'children.id', 'links.child_id')
       .leftJoin('lists', 'lists.id', 'links.list_id')
-      .select(['child_id', 'label', 'settings', 'head_stamp', 'list_id', 'title', 'expires_at', 'links.created_at'])
+      .select(['child_id', 'list_id', ...GRANT_COLUMNS])
       .where('token_hash', '=', slot('tokenHash')),
   );
-
-  return async (token) => {
-    const [row] = await find({ tokenHash: hashToken(token) });
-    if (row?.child_id && row.label && row.settings && row.head_stamp) {
-      const grant: Grant = { kind: 'child', label: row.label, settings: JSON.parse(row.settings) as ListeningSettings };
-      return { grant, targetId: row.child_id, head: row.head_stamp, createdAt: row.created_at };
-    }
-    if (row?.list_id && row.title && row.expires_at && row.expires_at > now()) {
-      const grant: Grant = { kind: 'list', title: row.title, expiresAt: new Date(row.expires_at).toISOString() };
-      return { grant, targetId: row.list_id, head: row.list_id, createdAt: row.created_at };
-    }
-    throw new Refusal('link_gone', 'The link with the therapist has ended.');
-  };
+  return async (token) => requireOpen((await find({ tokenHash: hashToken(token) }))[0], now());
 }
 
-export async function linkHoldsClip(db: Db, { grant, targetId }: Link, clipId: string): Promise<boolean> {
+export async function linkHoldsClip(db: Db, { child_id, list_id }: Link, clipId: string): Promise<boolean> {
   const holders = db.selectFrom('list_clips').select('clip_id').where('clip_id', '=', clipId).limit(1);
-  const query =
-    grant.kind === 'list'
-      ? holders.where('list_id', '=', targetId)
-      : holders.innerJoin('assignments', 'assignments.list_id', 'list_clips.list_id').where('child_id', '=', targetId);
+  const query = list_id
+    ? holders.where('list_id', '=', list_id)
+    : holders.innerJoin('assignments', 'assignments.list_id', 'list_clips.list_id').where('child_id', '=', child_id);
   return (await query.executeTakeFirst()) !== undefined;
 }

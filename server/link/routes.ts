@@ -1,22 +1,22 @@
-import { linkBodySchema, listsSinceQuerySchema, type Grant } from '@contract/link';
+import { linkBodySchema, listsSinceQuerySchema } from '@contract/link';
 import { enterCode } from '@server/codes/entry';
 import { deviceTokenOf, networkOf } from '@server/http/caller';
-import { sendJson } from '@server/http/json';
+import { asJson } from '@server/http/json';
 import type { Routes } from '@server/http/routes';
 import { hashToken } from '@server/secrets';
 import { listDeliverer } from './delivery';
-import { linkFinder } from './links';
+import { grantJson, linkFinder } from './links';
 import { redeemCode } from './redeem';
 
 export const linkRoutes: Routes = (api, context) => {
   const findLink = linkFinder(context);
-  const deliver = listDeliverer(context.db);
+  const deliver = listDeliverer(context);
 
-  api.post('/link', { schema: { body: linkBodySchema } }, async (request): Promise<Grant> => {
+  api.post('/link', { schema: { body: linkBodySchema } }, async (request, reply) => {
     const { body } = request;
     const entrant = { deviceId: body.deviceId, network: networkOf(request) };
     await enterCode(context, entrant, (trx) => redeemCode(trx, body, context.now()));
-    return (await findLink(body.token)).grant;
+    return asJson(reply, grantJson(await findLink(body.token)));
   });
 
   api.delete('/link', async (request, reply) => {
@@ -27,8 +27,7 @@ export const linkRoutes: Routes = (api, context) => {
     return reply.code(204).send();
   });
 
-  api.get('/lists/since', { schema: { querystring: listsSinceQuerySchema } }, async (request, reply) => {
-    const link = await findLink(deviceTokenOf(request));
-    return sendJson(reply, await deliver(link, request.query.since ?? ''));
-  });
+  api.get('/lists/since', { schema: { querystring: listsSinceQuerySchema } }, async (request, reply) =>
+    asJson(reply, await deliver(deviceTokenOf(request), request.query.since ?? '')),
+  );
 };

@@ -3,7 +3,7 @@ import { listBodySchema } from '@contract/lists';
 import { changeAccount } from '@server/auth/account';
 import { therapistsOnly } from '@server/auth/sessions';
 import { issueListCode } from '@server/codes/issue';
-import { jsonArray, sendJson } from '@server/http/json';
+import { jsonArray, asJson } from '@server/http/json';
 import type { Routes } from '@server/http/routes';
 import { deleteList, requirePublished, saveList } from './lists';
 
@@ -20,7 +20,7 @@ export const listsRoutes: Routes = (api, context) => {
       .where('status', '!=', 'withdrawn')
       .orderBy('updated_at', 'desc')
       .execute();
-    return sendJson(reply, `{"lists":${jsonArray(lists)}}`);
+    return asJson(reply, `{"lists":${jsonArray(lists)}}`);
   });
 
   api.put('/lists/:id', { schema: { ...schema, body: listBodySchema } }, ({ therapistId, params, body }) =>

@@ -1,6 +1,6 @@
 import { getBlobsQuerySchema, groupParamsSchema, putBlobsBodySchema, SYNC_LIMITS } from '@contract/sync';
 import { deviceTokenOf, networkOf } from '@server/http/caller';
-import { sendJson } from '@server/http/json';
+import { asJson } from '@server/http/json';
 import type { Routes } from '@server/http/routes';
 import { createGroup, endGroup, groupKey } from './groups';
 import { blobReader } from './read';
@@ -29,6 +29,6 @@ export const syncRoutes: Routes = (api, context) => {
   );
 
   api.get('/sync/blobs', { schema: { querystring: getBlobsQuerySchema } }, async (request, reply) =>
-    sendJson(reply, await readBlobs(groupKey(request.query.groupId, deviceTokenOf(request)), request.query)),
+    asJson(reply, await readBlobs(groupKey(request.query.groupId, deviceTokenOf(request)), request.query)),
   );
 };
