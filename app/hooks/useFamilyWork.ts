@@ -10,6 +10,8 @@ import { loadHistory } from '@/stores/history';
 import { logInterruptedSession, useIsListening } from '@/stores/listening';
 import { keepRemindersScheduled } from '@/stores/reminders/schedule';
 
+const AFTER_FIRST_PAINT_MS = 100;
+
 function start(openChild: (childId: string) => void): (() => void)[] {
   logInterruptedSession().catch(showFailure);
   loadHistory().then(purgeDeleted).catch(showFailure);
@@ -36,7 +38,7 @@ export function useFamilyWork(): void {
       navigation?.dispatch(StackActions.popTo('Children'));
       navigation?.dispatch(StackActions.push('ChildDetail', { childId }));
     };
-    const timer = setTimeout(() => (stops = start(openChild)), 0);
+    const timer = setTimeout(() => (stops = start(openChild)), AFTER_FIRST_PAINT_MS);
     return () => {
       clearTimeout(timer);
       stops.forEach((stop) => stop());

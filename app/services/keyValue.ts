@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { saveFailure } from './saveFailure';
+import { storedKeys } from './storedKeys';
 
 // Listing keys is slow, and nothing else writes to this storage, so they are listed once and then kept up to date.
 let listing: Promise<Set<string>> | undefined;
 const knownKeys = (): Promise<Set<string>> =>
-  (listing ??= AsyncStorage.getAllKeys().then(
+  (listing ??= storedKeys().then(
     (keys) => new Set(keys),
     (error: unknown) => {
       listing = undefined;

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { corner, extent, gap } from '../primitives/measures';
+import { usePaints } from '../semantic/paints';
 import { useColors } from '../semantic/SchemeContext';
-import type { Colors, Tone } from '../semantic/schemes';
+import type { Tone } from '../semantic/schemes';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -10,13 +11,6 @@ import { Touchable, type TouchableProps } from './Touchable';
 type Look = 'primary' | 'secondary' | 'plain' | 'danger';
 
 const TONES: Record<Look, Tone> = { primary: 'onAccent', secondary: 'main', plain: 'accent', danger: 'danger' };
-
-export function fillOf(look: Look, colors: Colors): ViewStyle {
-  if (look === 'plain') return {};
-  const [backgroundColor, borderColor] =
-    look === 'primary' ? [colors.accent.fill, colors.accent.edge] : [colors.ground.control, colors.line.edge];
-  return { backgroundColor, borderColor, borderWidth: StyleSheet.hairlineWidth };
-}
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -27,11 +21,17 @@ interface ButtonProps extends Omit<TouchableProps, 'children'> {
 
 export function Button({ label, look = 'primary', icon, compact, style, ...rest }: ButtonProps): ReactElement {
   const colors = useColors();
+  const { fill } = usePaints();
   return (
     <Touchable
       {...rest}
       whileBusy={<ActivityIndicator aria-hidden color={colors.text[TONES[look]]} />}
-      style={[styles.button, compact && styles.compact, fillOf(look, colors), style]}
+      style={[
+        styles.button,
+        compact && styles.compact,
+        look !== 'plain' && (look === 'primary' ? fill.accent : fill.control),
+        style,
+      ]}
     >
       {icon && <Icon name={icon} tone={TONES[look]} />}
       <Text kind={compact ? 'label' : 'row'} tone={TONES[look]} centred style={styles.label}>
@@ -48,9 +48,9 @@ interface IconButtonProps extends Omit<TouchableProps, 'children'> {
 }
 
 export function IconButton({ icon, label, plain, style, ...rest }: IconButtonProps): ReactElement {
-  const fill = fillOf(plain ? 'plain' : 'secondary', useColors());
+  const { fill } = usePaints();
   return (
-    <Touchable {...rest} aria-label={label} style={[styles.round, fill, style]}>
+    <Touchable {...rest} aria-label={label} style={[styles.round, !plain && fill.control, style]}>
       <Icon name={icon} tone={plain ? 'quiet' : 'main'} />
     </Touchable>
   );

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { corner, extent, gap } from '../primitives/measures';
-import { useColors } from '../semantic/SchemeContext';
-import { fillOf } from './Button';
+import { usePaints } from '../semantic/paints';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -16,7 +15,7 @@ interface Props extends Omit<TouchableProps, 'children'> {
 }
 
 export function Chip({ label, selected, icon, style, ...rest }: Props): ReactElement {
-  const fill = fillOf(selected ? 'primary' : 'secondary', useColors());
+  const fill = usePaints().fill[selected ? 'accent' : 'control'];
   const checkbox = selected !== undefined && ({ role: 'checkbox', 'aria-checked': selected } as const);
   return (
     <Touchable {...checkbox} {...rest} style={[styles.chip, fill, style]}>

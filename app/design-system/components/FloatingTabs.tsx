@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, extent, gap } from '../primitives/measures';
+import { usePaints } from '../semantic/paints';
 import { useColors } from '../semantic/SchemeContext';
-import { fillOf } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,6 +14,7 @@ interface Props {
 
 export function FloatingTabs({ tabs }: Props): ReactElement {
   const colors = useColors();
+  const { fill } = usePaints();
   const bottom = useSafeAreaInsets().bottom + gap.lg;
   const capsule = { bottom, backgroundColor: colors.ground.card, borderColor: colors.line.divider };
   return (
@@ -24,7 +25,7 @@ export function FloatingTabs({ tabs }: Props): ReactElement {
           role="tab"
           aria-selected={active}
           onPress={onPress}
-          style={[styles.tab, active && fillOf('primary', colors)]}
+          style={[styles.tab, active && fill.accent]}
         >
           <Icon name={icon} tone={active ? 'onAccent' : 'quiet'} />
           <Text kind="caption" tone={active ? 'onAccent' : 'quiet'} maxFontSizeMultiplier={1.4}>

@@ -1,10 +1,9 @@
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, extent, gap } from '../primitives/measures';
-import { useColors } from '../semantic/SchemeContext';
+import { usePaints } from '../semantic/paints';
 import type { Tone } from '../semantic/schemes';
 import type { PressHandler } from '../useGuardedPress';
-import { fillOf } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -28,7 +27,7 @@ interface RowProps {
 export function Row(props: RowProps): ReactElement {
   const { title, detail, tone, icon, leading, trailing, checked, dense, onPress, label } = props;
   const checkbox = checked !== undefined && ({ role: 'checkbox', 'aria-checked': checked } as const);
-  const style = [styles.main, { minHeight: dense ? extent.denseRow : extent.row }, !!trailing && styles.beside];
+  const style = [styles.main, dense && styles.dense, !!trailing && styles.beside];
   const content = (
     <>
       {checkbox && <Tick checked={!!checked} />}
@@ -62,9 +61,9 @@ export function Row(props: RowProps): ReactElement {
 }
 
 function Tick({ checked }: { checked: boolean }): ReactElement {
-  const colors = useColors();
+  const { fill } = usePaints();
   return (
-    <View style={[styles.tick, checked ? fillOf('primary', colors) : { borderColor: colors.line.strong }]}>
+    <View style={[styles.tick, checked ? fill.accent : fill.outline]}>
       {checked && <Icon name="tick" tone="onAccent" size={18} />}
     </View>
   );
@@ -72,7 +71,7 @@ function Tick({ checked }: { checked: boolean }): ReactElement {
 
 function Tile({ icon, tone }: { icon: IconName; tone?: Tone }): ReactElement {
   return (
-    <View style={[styles.tile, fillOf('secondary', useColors())]}>
+    <View style={[styles.tile, usePaints().fill.control]}>
       <Icon name={icon} tone={tone} />
     </View>
   );
@@ -81,7 +80,7 @@ function Tile({ icon, tone }: { icon: IconName; tone?: Tone }): ReactElement {
 /** A sound's symbol, or an initial, in a circle. */
 export function Disc({ symbol, accent }: { symbol: string; accent?: boolean }): ReactElement {
   return (
-    <View aria-hidden style={[styles.tile, styles.disc, fillOf(accent ? 'primary' : 'secondary', useColors())]}>
+    <View aria-hidden style={[styles.tile, styles.disc, usePaints().fill[accent ? 'accent' : 'control']]}>
       <Text kind="section" tone={accent ? 'onAccent' : 'main'} maxFontSizeMultiplier={1.2}>
         {symbol}
       </Text>
@@ -99,17 +98,10 @@ export function RowSlice({
   last: boolean;
   children: ReactNode;
 }): ReactElement {
-  const { ground, line } = useColors();
+  const { fill } = usePaints();
   return (
-    <View
-      style={[
-        styles.slice,
-        { backgroundColor: ground.card, borderColor: line.edge },
-        first && styles.first,
-        last && styles.last,
-      ]}
-    >
-      {!first && <View style={[styles.divider, { backgroundColor: line.divider }]} />}
+    <View style={[styles.slice, fill.card, first && styles.first, last && styles.last]}>
+      {!first && <View style={[styles.divider, fill.divider]} />}
       {children}
     </View>
   );
@@ -135,6 +127,7 @@ const centre = { alignItems: 'center', justifyContent: 'center' } as const;
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   main: {
+    minHeight: extent.row,
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -142,6 +135,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: gap.lg,
     paddingVertical: gap.sm,
   },
+  dense: { minHeight: extent.denseRow },
   beside: { paddingRight: gap.sm },
   text: { flex: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: gap.xs, paddingRight: gap.md, maxWidth: '60%' },

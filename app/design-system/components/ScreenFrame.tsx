@@ -69,7 +69,7 @@ export function ScreenFrame<Item>(props: Props<Item>): ReactElement {
             initialNumToRender={10}
             {...list}
             maxToRenderPerBatch={6}
-            windowSize={3}
+            windowSize={2}
             ListHeaderComponent={<View style={styles.body}>{head}</View>}
             removeClippedSubviews={false}
             contentContainerStyle={[styles.column, styles.end]}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, extent, gap } from '../primitives/measures';
+import { usePaints } from '../semantic/paints';
 import { useColors } from '../semantic/SchemeContext';
-import { fillOf } from './Button';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -16,6 +16,7 @@ interface Props<Value> {
 /** One choice among a few. */
 export function Segments<Value>({ label, options, value, onChange }: Props<Value>): ReactElement {
   const colors = useColors();
+  const { fill } = usePaints();
   const track = { backgroundColor: colors.ground.card, borderColor: colors.line.divider };
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, track]}>
@@ -27,11 +28,7 @@ export function Segments<Value>({ label, options, value, onChange }: Props<Value
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              chosen && fillOf('secondary', colors),
-              chosen && { borderColor: colors.line.strong },
-            ]}
+            style={[styles.segment, chosen && fill.control, chosen && fill.outline]}
           >
             <Text kind="label" tone={chosen ? 'main' : 'quiet'} centred>
               {option.label}

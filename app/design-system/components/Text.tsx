@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { typeStyles, type TextKind } from '../primitives/type';
-import { useColors } from '../semantic/SchemeContext';
+import { usePaints } from '../semantic/paints';
 import type { Tone } from '../semantic/schemes';
 
 interface Props extends TextProps {
@@ -13,13 +13,15 @@ interface Props extends TextProps {
 }
 
 export function Text({ kind = 'body', tone = 'main', centred, level, style, ...rest }: Props): ReactElement {
-  const color = useColors().text[tone];
+  const color = usePaints().text[tone];
   const heading = level && ({ role: 'heading', 'aria-level': level } as const);
   return (
     <NativeText
       {...heading}
       {...rest}
-      style={[typeStyles[kind], { color, maxWidth: '100%' }, centred && { textAlign: 'center' }, style]}
+      style={[styles[kind], color, styles.contained, centred && styles.centred, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({ ...typeStyles, contained: { maxWidth: '100%' }, centred: { textAlign: 'center' } });

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { PressableProps, StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { timing } from '../primitives/measures';
 import { useGuardedPress, type PressHandler } from '../useGuardedPress';
 import { EasedPressable } from './EasedPressable';
@@ -12,10 +12,12 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
   whileBusy?: ReactNode;
 }
 
-const EASED = { transitionProperty: 'transform', transitionDuration: `${timing.pressMs}ms` } as ViewStyle;
-const RESTING: ViewStyle = { transform: [{ scale: 1 }] };
-const PRESSED: ViewStyle = { transform: [{ scale: 0.97 }], opacity: 0.85 };
-const DISABLED: ViewStyle = { opacity: 0.45 };
+const styles = StyleSheet.create({
+  eased: { transitionProperty: 'transform', transitionDuration: `${timing.pressMs}ms` } as ViewStyle,
+  resting: { transform: [{ scale: 1 }] },
+  pressed: { transform: [{ scale: 0.97 }], opacity: 0.85 },
+  disabled: { opacity: 0.45 },
+});
 
 /** The base of everything that can be tapped. See `useGuardedPress` for handlers that return a promise. */
 export function Touchable({ onPress, style, whileBusy, children, ...rest }: TouchableProps): ReactElement {
@@ -29,7 +31,7 @@ export function Touchable({ onPress, style, whileBusy, children, ...rest }: Touc
       onPress={press}
       onPressIn={() => setPressed(true)}
       onPressOut={() => setPressed(false)}
-      style={[style, EASED, pressed ? PRESSED : RESTING, rest.disabled && DISABLED]}
+      style={[style, styles.eased, pressed ? styles.pressed : styles.resting, rest.disabled && styles.disabled]}
     >
       {busy && whileBusy}
       {children}

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { corner, gap } from '../primitives/measures';
-import { useColors } from '../semantic/SchemeContext';
+import { usePaints } from '../semantic/paints';
 import { Text } from './Text';
 
 export function Card({ style, ...rest }: ViewProps): ReactElement {
-  const { ground, line } = useColors();
-  return <View {...rest} style={[styles.card, { backgroundColor: ground.card, borderColor: line.edge }, style]} />;
+  const { fill } = usePaints();
+  return <View {...rest} style={[styles.card, fill.card, style]} />;
 }
 
 /** Side by side, wrapping when there is no room. */

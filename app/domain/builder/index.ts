@@ -1,5 +1,5 @@
 /** `makeWordBank(language, library)`: starter and library words together. Keep it in a memo; its answers are cached. */
-export { makeWordBank } from './wordBank';
+export { makeWordBank, warmUpWordBank } from './wordBank';
 /** `lookUpWord(bank, text)`: any text as a `BankWord`, with its phones, library word and whether it is recorded. */
 export { lookUpWord } from './wordBank';
 /** `ownSoundNames(bank)`: the therapist's own sounds, for `soundCatalogue`. */

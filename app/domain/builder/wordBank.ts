@@ -1,5 +1,6 @@
 import { pronounce, shapeOf, starterWord, starterWords, withoutArticle } from '@/domain/sounds';
 import type { Shape } from '@/domain/sounds';
+import { breathe } from '@/domain/turns';
 import type { LibraryWord } from '@contract/library';
 import { spokenLanguage } from '@contract/sounds';
 import type { Language, SoundsFrom } from '@contract/sounds';
@@ -55,9 +56,23 @@ const fromLibrary = remember((word: LibraryWord, language: Language) =>
   bankWord(language, word.text, wordKey(word.text), word),
 );
 
-const starters: Partial<Record<Language, BankWord[]>> = {};
-const fromStarter = (language: Language): BankWord[] =>
-  (starters[language] ??= starterWords(language).map(({ text }) => bankWord(language, text, text.toLowerCase(), null)));
+const fromStarter = remember(({ text }: { text: string }, language: Language) =>
+  bankWord(language, text, text.toLowerCase(), null),
+);
+
+const WARM_UP_SLICE = 100;
+
+/** Does the slow part of `makeWordBank` ahead of need, in slices that leave the screen free. */
+export async function warmUpWordBank(language: Language, library: readonly LibraryWord[]): Promise<void> {
+  const jobs = [
+    ...library.map((word) => () => fromLibrary(word, language)),
+    ...starterWords(language).map((word) => () => fromStarter(word, language)),
+  ];
+  for (const [done, job] of jobs.entries()) {
+    if (done % WARM_UP_SLICE === 0) await breathe();
+    job();
+  }
+}
 
 /** Library words that are the same objects as last time cost almost nothing, and give the same `BankWord`s. */
 export function makeWordBank(language: Language, library: readonly LibraryWord[]): WordBank {
@@ -68,7 +83,8 @@ export function makeWordBank(language: Language, library: readonly LibraryWord[]
     const word = fromLibrary(libraryWord, language);
     byKey.set(word.key, word);
   });
-  fromStarter(language).forEach((word) => {
+  starterWords(language).forEach((starter) => {
+    const word = fromStarter(starter, language);
     if (!byKey.has(word.key)) byKey.set(word.key, word);
   });
   return { language, words: [...byKey.values()], byKey };

@@ -1,4 +1,4 @@
-import { memo, useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_LIST_WORDS, wordTextSchema } from '@contract/text';
 import { LineSheet } from '@/components/LineSheet';
@@ -33,14 +33,20 @@ export function WordChips({ value, onChange }: Props): ReactElement | null {
     [latest],
   );
 
-  const { words } = readTyped(value);
+  // The keystroke is painted first, and the chips follow.
+  const words = useDeferredValue(readTyped(value).words);
+  const chips = useMemo(
+    () =>
+      words
+        .slice(0, MOST_DRAWN)
+        .map((word) => <WordChip key={word} word={word} onEdit={setEditing} onRemove={remove} />),
+    [words, remove],
+  );
   if (words.length === 0) return null;
   return (
     <Section title={count(words.length, 'word')}>
       <Wrap role="list" aria-label="Words found">
-        {words.slice(0, MOST_DRAWN).map((word) => (
-          <WordChip key={word} word={word} onEdit={setEditing} onRemove={remove} />
-        ))}
+        {chips}
       </Wrap>
       {editing !== undefined && (
         <LineSheet

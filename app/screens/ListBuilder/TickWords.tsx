@@ -11,8 +11,9 @@ import { countFilters, FiltersSheet } from './FiltersSheet';
 import type { Frame } from './frame';
 import { TargetBar } from './TargetBar';
 import type { DraftAtWork } from './useDraft';
+import { useSteadyTarget } from './useSteadyTarget';
 import type { WordActions } from './useWordActions';
-import { WordRow } from './WordRow';
+import { TickedWords, TickRow } from './WordRow';
 
 interface Props {
   frame: Frame;
@@ -34,7 +35,8 @@ function groupsOf(onTop: BankWord[], found: BankWord[]): RowsGroup<Item>[] {
   const group = (title: string, words: BankWord[], top = false): RowsGroup<Item> => ({
     title,
     note: top ? undefined : count(words.length, 'word'),
-    items: words.map((word) => ({ id: word.key, word, onTop: top })),
+    // Rows are known by their place, so that another position or search reuses them.
+    items: words.map((word, place) => ({ id: String(place), word, onTop: top })),
   });
   const shown = new Set(onTop);
   const others = found.filter((word) => !shown.has(word));
@@ -69,7 +71,7 @@ export function TickWords({ frame, draft, actions, target, filters, onFilters, o
     () => groupsOf(search ? [] : gathered.map((text) => lookUpWord(bank, text)), found),
     [bank, found, gathered, search],
   );
-  const ticked = new Set(words);
+  const ticked = useMemo(() => new Set(words), [words]);
   const unlisted = search && !found.includes(lookUpWord(bank, search));
 
   function narrow(query: Required<Omit<WordQuery, 'search'>>): void {
@@ -101,83 +103,83 @@ export function TickWords({ frame, draft, actions, target, filters, onFilters, o
     setSearch('');
   });
 
-  const rows = groupedRows(groups, ({ word, onTop }) => (
-    <WordRow
-      word={word}
-      target={onTop ? list.target : target}
-      checked={ticked.has(word)}
-      had={had.has(word.key)}
-      actions={actions}
-    />
-  ));
+  const listTarget = useSteadyTarget(list.target);
+  const rows = useMemo(
+    () =>
+      groupedRows(groups, ({ word, onTop }) => (
+        <TickRow word={word} target={onTop ? listTarget : target} had={had.has(word.key)} actions={actions} />
+      )),
+    [groups, listTarget, target, had, actions],
+  );
   const active = countFilters(filters);
 
   return (
-    <ScreenFrame {...frame.props} list={{ ...rows, initialNumToRender: 7 }}>
-      {frame.top}
-      <View style={styles.controls}>
-        <TargetBar
-          language={list.language}
-          target={target}
-          onChangeSound={onChangeSound}
-          onPosition={(position) => narrow({ target: { ...target, position }, filters })}
-        />
-        <Wrap>
-          <Button
-            compact
-            look={words.length ? 'secondary' : 'primary'}
-            icon="pick"
-            label="Pick for me"
-            style={styles.wide}
-            onPress={pick}
+    <TickedWords value={ticked}>
+      <ScreenFrame {...frame.props} list={{ ...rows, initialNumToRender: 6 }}>
+        {frame.top}
+        <View style={styles.controls}>
+          <TargetBar
+            language={list.language}
+            target={target}
+            onChangeSound={onChangeSound}
+            onPosition={(position) => narrow({ target: { ...target, position }, filters })}
           />
-          <Button
-            compact
-            look="secondary"
-            icon="filter"
-            label={active ? `Filters (${active})` : 'Filters'}
-            onPress={() => setFiltering(true)}
+          <Wrap>
+            <Button
+              compact
+              look={words.length ? 'secondary' : 'primary'}
+              icon="pick"
+              label="Pick for me"
+              style={styles.wide}
+              onPress={pick}
+            />
+            <Button
+              compact
+              look="secondary"
+              icon="filter"
+              label={active ? `Filters (${active})` : 'Filters'}
+              onPress={() => setFiltering(true)}
+            />
+          </Wrap>
+          <TextField
+            search
+            label="Search or add a word"
+            value={typedSearch}
+            returnKeyType="done"
+            submitBehavior="submit"
+            onSubmitEditing={addSought}
+            onChangeText={(text) => {
+              setSearch(text);
+              if (!text) setGathered(textsOf(workings));
+            }}
           />
-        </Wrap>
-        <TextField
-          search
-          label="Search or add a word"
-          value={typedSearch}
-          returnKeyType="done"
-          submitBehavior="submit"
-          blurOnSubmit={false}
-          onSubmitEditing={addSought}
-          onChangeText={(text) => {
-            setSearch(text);
-            if (!text) setGathered(textsOf(workings));
-          }}
-        />
-        {!!unlisted && (
-          <Button compact look="secondary" icon="add" label={`Add “${search.slice(0, 60)}”`} onPress={addSought} />
+          {!!unlisted && (
+            <Button compact look="secondary" icon="add" label={`Add “${search.slice(0, 60)}”`} onPress={addSought} />
+          )}
+        </View>
+        {shortage && (
+          <Banner message={shortage.message}>
+            <Button
+              compact
+              look="secondary"
+              label={`Show ${count(shortage.count, 'word')}`}
+              onPress={() => narrow(shortage.lifted)}
+            />
+          </Banner>
         )}
-      </View>
-      {shortage && (
-        <Banner message={shortage.message}>
-          <Button
-            compact
-            look="secondary"
-            label={`Show ${count(shortage.count, 'word')}`}
-            onPress={() => narrow(shortage.lifted)}
+        {filtering && (
+          <FiltersSheet
+            bank={bank}
+            target={target}
+            initial={filters}
+            onClose={(chosen) => {
+              setFiltering(false);
+              narrow({ target, filters: chosen });
+            }}
           />
-        </Banner>
-      )}
-      {filtering && (
-        <FiltersSheet
-          bank={bank}
-          target={target}
-          initial={filters}
-          onClose={(chosen) => {
-            setFiltering(false);
-            narrow({ target, filters: chosen });
-          }}
-        />
-      )}
-    </ScreenFrame>
+        )}
+      </ScreenFrame>
+    </TickedWords>
   );
 }
 

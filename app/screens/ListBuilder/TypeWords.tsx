@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, type ReactElement } from 'react';
 import { WordEntry } from '@/components/WordEntry';
 import { Row, RowGroup, ScreenFrame, Section, Text } from '@/design-system';
 import { describeTarget, matchTyped, whyNotTarget } from '@/domain/builder';
@@ -6,6 +6,7 @@ import { count } from '@/domain/plural';
 import { useFewAtATime } from '@/hooks/useFewAtATime';
 import type { Frame } from './frame';
 import type { DraftAtWork } from './useDraft';
+import { useSteadyTarget } from './useSteadyTarget';
 import type { WordActions } from './useWordActions';
 import { WordRow } from './WordRow';
 
@@ -38,8 +39,7 @@ const Matches = memo(function Matches({ list, bank, had, actions }: MatchesProps
     bank,
     list.words.map(({ text }) => text),
   );
-  const { sound, position } = list.target ?? {};
-  const target = useMemo(() => (sound && position ? { sound, position } : null), [sound, position]);
+  const target = useSteadyTarget(list.target);
   const { shown, showMore } = useFewAtATime(matches, ROWS_AT_FIRST);
 
   const misfits = matches.filter(({ word }) => target && whyNotTarget(word, target)).length;

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { createContext, memo, useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Target } from '@contract/sounds';
 import { Button, gap, IconButton, Row, Text, Wrap } from '@/design-system';
@@ -89,6 +89,13 @@ export const WordRow = memo(function WordRow({ word, target, checked, had, nearM
     </>
   );
 });
+
+/** Rows read their tick from here, so that a tick leaves the list around them as it is. */
+export const TickedWords = createContext<ReadonlySet<BankWord>>(new Set());
+
+export function TickRow(props: Omit<Props, 'checked'>): ReactElement {
+  return <WordRow {...props} checked={useContext(TickedWords).has(props.word)} />;
+}
 
 const styles = StyleSheet.create({
   target: { textDecorationLine: 'underline' },

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { queryClient } from '@/api/queryClient';
 import { Button, messageOf, ScreenFrame, Spinner } from '@/design-system';
+import { useWarmWordBank } from '@/hooks/useWarmWordBank';
 import { TherapistTabs } from '@/navigators/TherapistTabs';
 import { HandOverScreen } from '@/screens/HandOver';
 import { ListCodeScreen } from '@/screens/HandOver/ListCode';
@@ -21,6 +22,7 @@ const ON_FOCUS = { focus: () => void refreshShelves({ onlyStale: true }) };
 
 function Sync(): null {
   useKeepInSync();
+  useWarmWordBank();
   return null;
 }
 
