@@ -1,6 +1,9 @@
 import { fileURLToPath } from 'node:url';
 import { describePlace, serve } from './serve';
-import { help, readSettings } from './settings';
+import { help, NAME, readSettings } from './settings';
+
+const PARENT = process.ppid;
+const PARENT_CHECK_MS = 200;
 
 async function main(): Promise<void> {
   const settings = readSettings(process.argv.slice(2), process.env);
@@ -12,10 +15,13 @@ async function main(): Promise<void> {
 
   // Under npm, Ctrl+C arrives twice: from the terminal and passed on by npm.
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM'] as const) {
-    process.on(signal, () => {
-      stopping ??= server.stop().then(() => console.log('Stopped.'), fail);
-    });
+  function stop(): void {
+    stopping ??= server.stop().then(() => console.log('Stopped.'), fail);
+  }
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  // `npm start` passes a signal only to the shell between it and the server, and some shells just end.
+  if (process.env.npm_lifecycle_event === 'start' && process.env.npm_package_name === NAME) {
+    setInterval(() => process.ppid !== PARENT && stop(), PARENT_CHECK_MS).unref();
   }
   console.log(`Speech Therapy Listening is at ${server.url}`);
   console.log(`Its data is in ${describePlace(settings.database)}`);

@@ -1,4 +1,4 @@
-import { existsSync, mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { dirname } from 'node:path';
 import { buildApp } from './app';
@@ -17,7 +17,11 @@ export const describePlace = (place: DatabasePlace): string =>
 
 async function open(place: DatabasePlace): Promise<Database> {
   try {
-    if (place.engine === 'sqlite') mkdirSync(dirname(place.file), { recursive: true, mode: 0o700 });
+    if (place.engine === 'sqlite') {
+      mkdirSync(dirname(place.file), { recursive: true, mode: 0o700 });
+      // A file restored from a backup is often readable by all, and SQLite gives its log the same mode.
+      if (existsSync(place.file)) chmodSync(place.file, 0o600);
+    }
     return await openDatabase(place);
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;

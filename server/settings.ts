@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { DatabasePlace } from './db/open';
 import { isLoopback } from './http/caller';
 
-const NAME = 'speech-therapy-listening';
+export const NAME = 'speech-therapy-listening';
 const DEFAULTS = { port: 4680, host: '127.0.0.1' };
 
 type Environment = Record<string, string | undefined>;

@@ -1,10 +1,11 @@
 import { readSettings } from '@server/settings';
 import { ok, signInTherapist, therapistAt } from '@server/testing/callers';
+import { watchServer } from '@server/testing/serverProcess';
 import Sqlite from 'better-sqlite3';
-import { spawnSync } from 'node:child_process';
-import { mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
+import { spawn, spawnSync } from 'node:child_process';
+import { chmodSync, mkdirSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
-import { realCommand, scratch } from './support';
+import { afterTest, realCommand, scratch } from './support';
 
 const command = realCommand();
 const MAIL = { SMTP_URL: 'smtps://user:hunter2@mail.example.org', MAIL_FROM: 'Clinic <clinic@example.org>' };
@@ -79,6 +80,31 @@ describe('the command', () => {
     const second = await command.launch(env);
     expect(await ok(therapistAt(second.url, account).call('GET /children'))).toEqual({ children: [child] });
     expect(await second.stop('SIGTERM')).toBe(0);
+  });
+
+  test('makes a restored file private again', async () => {
+    const { env, place } = await scratch('sqlite');
+    new Sqlite(place.file).close();
+    chmodSync(place.file, 0o644);
+    await command.launch(env);
+    const modes = readdirSync(env.DATA_DIR).map((name) => statSync(join(env.DATA_DIR, name)).mode & 0o777);
+    expect(modes).toEqual([0o600, 0o600, 0o600]);
+  });
+
+  test('stops when `npm start` is told to', async () => {
+    const { env } = await scratch('sqlite');
+    const scripts = { start: `true && node "${command.file}"` };
+    writeFileSync(join(env.DATA_DIR, 'package.json'), JSON.stringify({ name: 'speech-therapy-listening', scripts }));
+    const npm = spawn('npm', ['start', '--', '--port', '0'], {
+      cwd: env.DATA_DIR,
+      env: { PATH: process.env.PATH, npm_config_update_notifier: 'false', ...env },
+      detached: true,
+    });
+    let ended = false;
+    afterTest(() => ended || process.kill(-npm.pid, 'SIGKILL'));
+    const server = await watchServer(npm);
+    ended = await server.stop('SIGTERM').then(() => true);
+    expect(server.output()).toContain('Stopped.');
   });
 
   test('names a taken port', async () => {
