@@ -3,8 +3,15 @@ import { Kysely, SqliteDialect } from 'kysely';
 import type { Database, Prepare, Tables } from './tables';
 
 const CACHED_STATEMENTS = 200;
-// With secure_delete, the recordings of a deleted account do not linger in the file's free pages.
-const PRAGMAS = ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'secure_delete = ON'];
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'foreign_keys = ON',
+  // The recordings of a deleted account must not linger in the file's free pages.
+  'secure_delete = ON',
+  // In kilobytes. The pages that a thousand polling families touch outgrow the default of 16 MB.
+  'cache_size = -40000',
+];
 
 export function connectSqlite(path: string): Database {
   const file = new Sqlite(path);

@@ -7,13 +7,14 @@ import { GRANT_COLUMNS, grantJson, requireOpen } from './links';
 
 const PAGE_LISTS = 25;
 
+type Poll = { tokenHash: string; since: string };
 type Delivery = Nullable<Pick<Tables['lists'], 'id' | 'title' | 'received_words'>> & { assigned_at: number };
 
 const listJson = ({ id, title, assigned_at, received_words }: Delivery): string =>
   `{"id":"${id}","title":${JSON.stringify(title)},"assignedAt":"${new Date(assigned_at).toISOString()}","words":${received_words}}`;
 
 /** The link, once beside each list that waits for it, or once with no list. A list code's stamp is its list's id. */
-function pollQuery(db: Db, slot: SlotFor<{ tokenHash: string; since: string }>) {
+function pollQuery(db: Db, slot: SlotFor<Poll>) {
   return db
     .selectFrom('links')
     .leftJoin('children', 'children.id', 'links.child_id')
@@ -22,6 +23,7 @@ function pollQuery(db: Db, slot: SlotFor<{ tokenHash: string; since: string }>) 
         .on('head_stamp', '!=', slot('since'))
         .onRef('assignments.child_id', '=', 'children.id')
         .on((eb) => {
+          // Asked for only by a family that is behind, and from the newest back, where its cursor nearly always is.
           const seen = eb
             .selectFrom('assignments as seen')
             .select('seen.seq')
@@ -52,7 +54,7 @@ function pollQuery(db: Db, slot: SlotFor<{ tokenHash: string; since: string }>) 
  * assignment that the family has seen. One that this database never gave matches nothing, so all lists come again.
  */
 export function listDeliverer({ db, now }: Context): (token: string, since: string) => Promise<string> {
-  const poll = compileOnce(db, (slot: SlotFor<{ tokenHash: string; since: string }>) => pollQuery(db, slot));
+  const poll = compileOnce(db, (slot: SlotFor<Poll>) => pollQuery(db, slot));
 
   return async (token, since) => {
     const page = await poll({ tokenHash: hashToken(token), since });

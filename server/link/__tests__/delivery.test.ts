@@ -66,6 +66,15 @@ onEachEngine('a linked family', (engine) => {
     expect([...titles(first), ...titles(second)]).toEqual(times(27, String));
   });
 
+  test('with a list code gets that list once, and no list of a child', async () => {
+    await send('For the child');
+    const list = await therapist.publish('By code', [word]);
+    const { call } = await linkFamily(server, await therapist.listCode(list.id));
+    const first = await poll(call);
+    expect(first).toMatchObject({ grant: { kind: 'list', title: 'By code' }, lists: [{ id: list.id }], more: false });
+    expect(await poll(call, first.cursor)).toEqual({ ...first, lists: [] });
+  });
+
   test('misses nothing that is sent after a restore from backup', async () => {
     await send('Kept');
     const backup = await server.backup();

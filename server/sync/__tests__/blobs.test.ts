@@ -67,6 +67,19 @@ onEachEngine('family sync', (engine) => {
     expect(blobs).toEqual([...small, ...large]);
   });
 
+  test('a device that is any number of writes behind gets just those, in order', async () => {
+    const sent = times(8, () => blob());
+    const cursors = [];
+    for (const each of sent) {
+      cursors.push((await group.read()).cursor);
+      await group.put([each]);
+    }
+    const { cursor } = await group.read();
+    for (const [index, since] of cursors.entries()) {
+      expect(await group.read({ since })).toEqual({ blobs: sent.slice(index), cursor, more: false, reset: false });
+    }
+  });
+
   test('dropping removes a deleted child’s blobs and frees their space, but never the deletion', async () => {
     const [session, deletion] = [blob({ kind: 'session' }), blob({ kind: 'deletion' })];
     await group.put([session]);
