@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { corner, extent, gap } from '../primitives/measures';
 import { useColors } from '../semantic/SchemeContext';
 import { IconButton } from './Button';
 import { Dock } from './Dock';
+import { SheetLayer } from './SheetLayer';
 import { Text } from './Text';
 
 interface Props {
@@ -16,14 +17,14 @@ interface Props {
 
 /**
  * A panel over the screen, open for as long as it is rendered. A tap outside does not close it, so a slip loses no
- * typing. iOS shows one modal at a time: close a sheet before opening another.
+ * typing.
  */
 export function Sheet({ title, onClose, children, footer }: Props): ReactElement {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const panel = { backgroundColor: colors.ground.screen, borderColor: colors.line.divider };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <SheetLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={[styles.shade, { backgroundColor: colors.shade }]}>
         <View style={[styles.panel, panel, { marginTop: insets.top + gap.xl }]}>
           <View style={styles.head}>
@@ -40,7 +41,7 @@ export function Sheet({ title, onClose, children, footer }: Props): ReactElement
           </Dock>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetLayer>
   );
 }
 
