@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
-import { Platform } from 'react-native';
 import blobUtil from 'react-native-blob-util';
 import { SHELVES, type ClipPath } from '@/domain/records/clipPaths';
+import { keepOutOfBackups, withoutScheme } from '@/services/backups';
 import type { ClipFiles } from './types';
 
 // A move deletes its target and then renames. So a clip is written as "partial", renamed "whole" once it is, and only
@@ -10,7 +10,6 @@ type Stage = 'partial' | 'whole' | 'wav';
 
 const folderAt = (...parts: string[]): Directory => new Directory(Paths.document, 'clips', ...parts);
 const fileAt = (path: string, stage: Stage = 'wav'): File => new File(Paths.document, 'clips', `${path}.${stage}`);
-const withoutScheme = ({ uri }: Directory): string => uri.replace(/^file:\/\//, '');
 const putInPlace = (path: string): void => fileAt(path, 'whole').moveSync(fileAt(path), { overwrite: true });
 
 function discard(file: File): void {
@@ -18,13 +17,6 @@ function discard(file: File): void {
 }
 
 let outsideBackups = false;
-
-/** Android's backups are off for the whole app. The library adds "file://" itself and reads the result as a URL. */
-async function keepOutOfBackups(): Promise<void> {
-  if (Platform.OS !== 'ios' || outsideBackups) return;
-  await blobUtil.ios.excludeFromBackupKey(withoutScheme(folderAt()));
-  outsideBackups = true;
-}
 
 /** One native call for a whole shelf, off the JavaScript thread. expo-file-system would take two for each clip. */
 async function listShelf(shelf: (typeof SHELVES)[number]): Promise<[ClipPath, number][]> {
@@ -46,7 +38,8 @@ export const clipFiles: ClipFiles = {
   read: async (path) => (fileAt(path).exists ? fileAt(path).bytes() : undefined),
   async write(path, wav) {
     folderAt(path.slice(0, path.indexOf('/'))).create({ intermediates: true, idempotent: true });
-    await keepOutOfBackups();
+    if (!outsideBackups) await keepOutOfBackups(folderAt());
+    outsideBackups = true;
     // Nothing is awaited from here on, so two writes cannot interleave.
     try {
       fileAt(path, 'partial').write(wav);
