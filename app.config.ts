@@ -7,10 +7,16 @@ import unusedPermissions from './plugins/unusedPermissions';
 /** Change it to one of your own before a store release. */
 const APP_ID = 'org.speechtherapylistening.app';
 
-// The one setting of a phone build. Without it the app works on its own. A release build refuses http:// when it runs.
-const server = process.env.EXPO_PUBLIC_SERVER_URL;
-if (server && !(/^https?:\/\//.test(server) && URL.canParse(server))) {
-  throw new Error(`EXPO_PUBLIC_SERVER_URL must be an address such as https://listen.example.org, but is "${server}".`);
+/** The one setting of a phone build. Without it the app works on its own. */
+function checkServer(address: string | undefined): void {
+  if (!address) return;
+  const found = `but is "${address}".`;
+  if (!/^https?:\/\//.test(address) || !URL.canParse(address)) {
+    throw new Error(`EXPO_PUBLIC_SERVER_URL must be an address such as https://listen.example.org, ${found}`);
+  }
+  if (process.env.NODE_ENV === 'production' && !address.startsWith('https://')) {
+    throw new Error(`A release build refuses plain HTTP. EXPO_PUBLIC_SERVER_URL must start with https://, ${found}`);
+  }
 }
 
 const microphonePermission = 'Lets you record the words for listening practice.';
@@ -60,4 +66,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// A function, because Expo loads this file once, before it has read .env or set NODE_ENV.
+export default function checkedConfig(): ExpoConfig {
+  checkServer(process.env.EXPO_PUBLIC_SERVER_URL);
+  return config;
+}

@@ -1,14 +1,16 @@
 import { execFileSync } from 'node:child_process';
 import { existsSync, readFileSync } from 'node:fs';
 
-function run(script, args, env = {}) {
+function expo(script, args, env = {}) {
   const options = {
     env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_PUBLIC_SERVER_URL: '', ...env },
     stdio: 'pipe',
     maxBuffer: 1e8,
+    timeout: 60_000,
   };
-  return JSON.parse(execFileSync(process.execPath, [`node_modules/expo/bin/${script}`, ...args, '--json'], options));
+  return execFileSync(process.execPath, [`node_modules/expo/bin/${script}`, ...args], options);
 }
+const run = (script, args, env) => JSON.parse(expo(script, [...args, '--json'], env));
 const introspect = (env) => run('cli', ['config', '--type', 'introspect'], env)._internal.modResults;
 
 const { ios, android } = introspect();
@@ -104,4 +106,23 @@ test('the native libraries are linked, though they are development dependencies'
 
 test('a server setting that is not an address stops the build', () => {
   expect(() => introspect({ EXPO_PUBLIC_SERVER_URL: 'listen.example.org' })).toThrow(/must be an address/);
+});
+
+test.each([
+  ['an export', 'export --platform android --output-dir .cache/refused'],
+  [
+    'the bundling step of Xcode and Gradle',
+    'export:embed --platform ios --dev false --bundle-output .cache/refused.js',
+  ],
+])('a plain HTTP address stops %s', (_, command) => {
+  const env = { NODE_ENV: '', EXPO_PUBLIC_SERVER_URL: 'http://listen.example.org' };
+  expect(() => expo('cli', command.split(' '), env)).toThrow(/A release build refuses plain HTTP/);
+});
+
+test.each([
+  ['development', 'http://192.168.1.20:8080'],
+  ['production', 'https://listen.example.org'],
+  ['production', ''],
+])('a %s build accepts the address "%s"', (NODE_ENV, EXPO_PUBLIC_SERVER_URL) => {
+  expect(run('cli', ['config'], { NODE_ENV, EXPO_PUBLIC_SERVER_URL }).slug).toBe('speech-therapy-listening');
 });
