@@ -19,7 +19,7 @@ function layoutFaults(): string[] {
 }
 
 /**
- * Checks the screen on show: axe in dark and light, and the layout on a small phone, a large one and a tablet.
+ * Checks the screen on show: axe in dark and light, and the layout on a small phone, a large one, a tablet and with large text.
  * With SCREENS=folder it also saves pictures. The appearance must be System, as `seed` leaves it.
  */
 export async function look(page: Page, name: string): Promise<void> {
@@ -43,4 +43,9 @@ export async function look(page: Page, name: string): Promise<void> {
     await picture(width);
   }
   await page.setViewportSize(size);
+  // A browser has no system text size, so the text alone is enlarged.
+  const larger = await page.addStyleTag({ content: '[dir=auto]:not(input, textarea) { zoom: 1.5 }' });
+  await expect.poll(() => page.evaluate(layoutFaults), { message: `${name} with large text` }).toEqual([]);
+  await picture('large');
+  await larger.evaluate((style) => style.parentNode?.removeChild(style));
 }

@@ -70,29 +70,46 @@ export function family(...members: ChildSeed[]): Seed & { children: Child[]; lis
   return { records, clips, children, lists };
 }
 
-/** Stores the seed and opens the app. The appearance follows the system, so that `look` can switch it. */
-export async function seed(page: Page, { records = {}, clips = {} }: Partial<Seed> = {}): Promise<void> {
-  const values = Object.entries({ ...slot('appearance', 'system'), ...records }).map(([key, data]) => [
-    `stl/${key}`,
-    JSON.stringify({ v: 1, data }),
-  ]);
-  const files = Object.entries(clips).map(([path, wav]) => [path, Buffer.from(wav).toString('base64')]);
+/** A browser's storage as text: its records, its large values, and its clips in base64. */
+type SavedDevice = Record<'storage' | 'large' | 'clips', Record<string, string>>;
+
+/** Puts it all in place and opens the app. */
+export async function restoreDevice(page: Page, saved: SavedDevice): Promise<void> {
   await page.goto('/metadata.json');
   // A string, because the bench's compiler adds helpers to functions that the page does not have.
-  await page.evaluate(`new Promise((done, fail) => {
-    for (const [key, value] of ${JSON.stringify(values)}) localStorage.setItem(key, value);
-    const opening = indexedDB.open('stl-clips');
-    opening.onupgradeneeded = () => opening.result.createObjectStore('clips');
-    opening.onsuccess = () => {
-      const writing = opening.result.transaction('clips', 'readwrite');
-      for (const [path, wav] of ${JSON.stringify(files)})
-        writing.objectStore('clips').put(new Blob([Uint8Array.from(atob(wav), (c) => c.charCodeAt(0))]), path);
-      writing.oncomplete = () => done(opening.result.close());
-      writing.onerror = () => fail(writing.error);
-    };
-  })`);
+  await page.evaluate(`(async ({ storage, large, clips }) => {
+    const fill = (name, store, values, convert) => new Promise((done, fail) => {
+      const opening = indexedDB.open(name);
+      opening.onupgradeneeded = () => opening.result.createObjectStore(store);
+      opening.onsuccess = () => {
+        const writing = opening.result.transaction(store, 'readwrite');
+        for (const [key, value] of Object.entries(values)) writing.objectStore(store).put(convert(value), key);
+        writing.oncomplete = () => done(opening.result.close());
+        writing.onerror = () => fail(writing.error);
+      };
+    });
+    for (const [key, value] of Object.entries(storage)) localStorage.setItem(key, value);
+    await fill('stl-large', 'values', large, String);
+    await fill('stl-clips', 'clips', clips, (wav) => new Blob([Uint8Array.from(atob(wav), (c) => c.charCodeAt(0))]));
+  })(${JSON.stringify(saved)})`);
   await page.goto('/');
 }
+
+const mapEntries = <T>(
+  record: Record<string, T>,
+  map: (key: string, value: T) => [string, string],
+): Record<string, string> => Object.fromEntries(Object.entries(record).map(([key, value]) => map(key, value)));
+
+/** Stores the seed and opens the app. The appearance follows the system, so that `look` can switch it. */
+export const seed = (page: Page, { records = {}, clips = {} }: Partial<Seed> = {}): Promise<void> =>
+  restoreDevice(page, {
+    storage: mapEntries({ ...slot('appearance', 'system'), ...records }, (key, data) => [
+      `stl/${key}`,
+      JSON.stringify({ v: 1, data }),
+    ]),
+    clips: mapEntries(clips, (path, wav) => [path, Buffer.from(wav).toString('base64')]),
+    large: {},
+  });
 
 /** The data of every stored record of one kind. */
 export const storedRecords = <T>(page: Page, kind: string): Promise<T[]> =>
