@@ -17,11 +17,11 @@ export const positionSchema = z.enum(POSITIONS);
 export type Position = z.infer<typeof positionSchema>;
 
 export const MAX_PHONES = 120;
-export const MAX_OWN_SOUNDS = 12;
-export const MAX_OWN_SOUND_LENGTH = 30;
+const MAX_OWN_SOUNDS = 12;
+const MAX_OWN_SOUND_LENGTH = 30;
 
 /** One speech sound in IPA. An affricate, a diphthong or a long vowel is one item. */
-export const phoneSchema = z.string().regex(/^[\p{L}\p{M}]{1,8}$/u, 'A sound is written in IPA letters.');
+const phoneSchema = z.string().regex(/^[\p{L}\p{M}]{1,8}$/u, 'A sound is written in IPA letters.');
 /** A whole pronunciation. Empty for a word in a script that the app cannot read. */
 export const phonesSchema = z.array(phoneSchema).max(MAX_PHONES, `A word can have up to ${MAX_PHONES} sounds.`);
 

@@ -10,7 +10,7 @@ const { ground, text } = schemes.light;
 export function CodeCard({ purpose, code, note }: { purpose: CodePurpose; code: string; note: string }): ReactElement {
   return (
     <Card style={styles.card}>
-      <View role="img" aria-label="QR code" style={styles.quietZone}>
+      <View accessible role="img" aria-label="QR code" style={styles.quietZone}>
         <QRCode value={writeQrPayload(purpose, code)} size={184} color={text.main} backgroundColor={ground.card} />
       </View>
       <Text kind="title" selectable testID="code" style={styles.code}>

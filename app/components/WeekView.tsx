@@ -17,7 +17,12 @@ export const WeekView = memo(function WeekView({ childId }: { childId: string })
   const listened = WEEKDAYS.filter((_, day) => days[day]).join(', ');
   return (
     <View style={styles.week}>
-      <View role="img" aria-label={listened ? `Listened on ${listened}` : 'No listening yet'} style={styles.days}>
+      <View
+        accessible
+        role="img"
+        aria-label={listened ? `Listened on ${listened}` : 'No listening yet'}
+        style={styles.days}
+      >
         {WEEKDAYS.map((name, day) => (
           <View
             key={name}

@@ -20,4 +20,5 @@ export { FONT_FILES } from './primitives/type';
 export { SchemeContext, useColors } from './semantic/SchemeContext';
 export { listeningColors, schemes, type SchemeName, type Tone } from './semantic/schemes';
 export { messageOf, showFailure, showToast, withdrawOffer } from './toasts';
+export { useAnnounced } from './useAnnounced';
 export { useGuardedPress } from './useGuardedPress';

@@ -6,7 +6,9 @@ import { writeServiceWorkers } from './serviceWorkers';
 const FOLDER = 'dist/web';
 
 async function build(): Promise<void> {
-  execSync(`npx expo export --platform web --output-dir ${FOLDER}`, { stdio: 'inherit' });
+  // The web app talks to the server that sent it, so a phone's setting must not stop this build.
+  const env = { ...process.env, EXPO_PUBLIC_SERVER_URL: '' };
+  execSync(`npx expo export --platform web --output-dir ${FOLDER}`, { stdio: 'inherit', env });
   copyScannerFiles(FOLDER);
   await writeServiceWorkers(FOLDER);
   await compressFiles(FOLDER);

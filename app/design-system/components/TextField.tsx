@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { corner, extent, gap } from '../primitives/measures';
 import { typeStyles } from '../primitives/type';
 import { SchemeContext, useColors } from '../semantic/SchemeContext';
+import { useAnnounced } from '../useAnnounced';
 import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -19,6 +20,7 @@ interface Props extends TextInputProps {
 export function TextField({ label, hint, error, search, style, onFocus, onBlur, ...rest }: Props): ReactElement {
   const colors = useColors();
   const [focused, setFocused] = useState(false);
+  useAnnounced(error);
   const borderColor = error ? colors.text.danger : focused ? colors.text.accent : colors.line.strong;
   const searching = search && ({ placeholder: label, autoCapitalize: 'none', autoCorrect: false } as const);
   return (

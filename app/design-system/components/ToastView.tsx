@@ -1,8 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { corner, gap } from '../primitives/measures';
 import { useColors } from '../semantic/SchemeContext';
 import { hideToast, useToasts } from '../toasts';
+import { useAnnounced } from '../useAnnounced';
 import { Button, IconButton } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,10 +14,9 @@ export function ToastView(): ReactElement | null {
   const colors = useColors();
   const toast = useToasts(({ toast }) => toast);
 
+  useAnnounced(toast?.message);
   useEffect(() => {
-    if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    if (toast.failure) return;
+    if (!toast || toast.failure) return;
     const timer = setTimeout(hideToast, SHOWN_MS);
     return () => clearTimeout(timer);
   }, [toast]);

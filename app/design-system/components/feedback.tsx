@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { corner, extent, gap } from '../primitives/measures';
 import { useColors } from '../semantic/SchemeContext';
 import type { Tone } from '../semantic/schemes';
+import { useAnnounced } from '../useAnnounced';
 import { Icon, type IconName } from './Icon';
 import { Card, Wrap } from './layout';
 import { Text } from './Text';
@@ -24,8 +25,10 @@ interface BannerProps {
 
 export function Banner({ kind = 'info', message, children }: BannerProps): ReactElement {
   const { icon, tone } = BANNERS[kind];
+  const urgent = kind === 'failure' || kind === 'warning';
+  useAnnounced(urgent ? message : undefined);
   return (
-    <Card role={kind === 'failure' || kind === 'warning' ? 'alert' : 'status'} style={styles.banner}>
+    <Card role={urgent ? 'alert' : 'status'} style={styles.banner}>
       <Icon name={icon} tone={tone} />
       <View style={styles.bannerBody}>
         <Text kind="small">{message}</Text>
@@ -57,6 +60,7 @@ export function ProgressBar({ label, value, max }: { label: string; value: numbe
   const { ground, accent } = useColors();
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

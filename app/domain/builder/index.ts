@@ -18,7 +18,7 @@ export type { Filters, FoundWord, WordQuery } from './findWords';
 export { explainFew } from './explainFew';
 export type { Shortage } from './explainFew';
 /** `pickForMe(bank, query, { offered?, alreadyHad?, keep?, count? })`: 12 good words. Pass `offered` back for others. */
-export { PICK_COUNT, pickForMe } from './pickForMe';
+export { pickForMe } from './pickForMe';
 /** `matchTyped(bank, texts)`: each typed word with its `BankWord` and any near miss to offer. */
 export { matchTyped } from './matchTyped';
 export type { TypedWord } from './matchTyped';

@@ -5,7 +5,7 @@ export type { Pronunciation } from './pronounce';
 export { isClusterFamily, SOUND_GROUPS, soundCatalogue, soundInfo } from './catalogue';
 export type { SoundGroup, SoundInfo } from './catalogue';
 /** `phoneKeys(language)`: the keys of a correction keypad. `transcribe(phones)`: "/kæt/". */
-export { isVowel, phoneKeys, standardPhone, transcribe } from './phones';
+export { phoneKeys, standardPhone, transcribe } from './phones';
 export type { PhoneKey } from './phones';
 /** `findSound(shapeOf(phones), sound, position)`: the indices at which a word has a target; empty if it has not. */
 export { findSound, shapeOf, standsAlone } from './places';

@@ -28,6 +28,7 @@ export const BreathingMouse = memo(function BreathingMouse(props: { size: number
   const dimmed = { opacity: resting ? 0.36 : 0.6, transitionProperty: 'opacity', transitionDuration: 2000 } as const;
   return (
     <Animated.View
+      accessible
       role="img"
       aria-label="A mouse with headphones, listening along"
       needsOffscreenAlphaCompositing

@@ -1,11 +1,20 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useShallow } from 'zustand/react/shallow';
-import { Button, gap, listeningColors, SchemeContext, showFailure, showToast, Text } from '@/design-system';
+import {
+  Button,
+  gap,
+  listeningColors,
+  SchemeContext,
+  showFailure,
+  showToast,
+  useAnnounced,
+  Text,
+} from '@/design-system';
 import { isOver } from '@/domain/listening/progress';
 import type { ParentScreenProps } from '@/navigators/stacks/ParentStack/types';
 import { useListening } from '@/stores/listening/session';
@@ -60,9 +69,7 @@ export function ListeningScreen({ navigation }: ParentScreenProps<'Listening'>):
   }, [leaving, navigation]);
   // No sound outlives the screen that can stop it.
   useEffect(() => stop, [stop]);
-  useEffect(() => {
-    if (headline) AccessibilityInfo.announceForAccessibility(headline);
-  }, [headline]);
+  useAnnounced(headline);
 
   const logged = outcome?.failure?.message ?? (outcome?.entry && 'Saved in the log.');
   const resting = over && !held;
