@@ -5,11 +5,11 @@ import { readWordList } from '@/domain/wordLists';
 import { textOfSheet } from '@/domain/wordLists/sheet/layout';
 import { camera } from '@/services/camera';
 import { openSheetReader } from '@/services/sheetReader';
-import type { SheetReader } from '@/services/sheetReader/types';
+import { ScannerNotLoaded, type SheetReader } from '@/services/sheetReader/types';
 
 interface Props {
-  /** Called once, with the sheet's text, or undefined when no words were found. */
-  onRead: (text: string | undefined) => void;
+  /** Called once, with the sheet's text, or undefined when no words were found, and then the cause if it is known. */
+  onRead: (text: string | undefined, cause?: string) => void;
   onClose: () => void;
 }
 
@@ -29,8 +29,10 @@ export function SheetScanner({ onRead, onClose }: Props): ReactElement {
     if (!photo) return;
     setReading(true);
     try {
-      const text = textOfSheet((await reader.current?.read(photo).catch(() => [])) ?? []);
+      const text = textOfSheet((await reader.current?.read(photo)) ?? []);
       if (reader.current) onRead(readWordList(text).words.length > 0 ? text : undefined);
+    } catch (failure) {
+      if (reader.current) onRead(undefined, failure instanceof ScannerNotLoaded ? failure.message : undefined);
     } finally {
       camera.discardPhoto(photo);
     }

@@ -1,7 +1,7 @@
 import type { Word, Worker } from 'tesseract.js';
 import type { SeenWord } from '@/domain/wordLists/sheet/layout';
 import { cleanPhoto } from './cleanPhoto';
-import type { SheetReader } from './types';
+import { ScannerNotLoaded, type SheetReader } from './types';
 
 /** A speck is easily read as a letter or two, so those must be clearer. */
 const isClear = ({ text, confidence }: Word): boolean => confidence >= (text.length > 2 ? 45 : 60);
@@ -39,11 +39,11 @@ function seen({ text, bbox: { x0, y0, x1, y1 } }: Word): SeenWord {
 }
 
 export function openSheetReader(): SheetReader {
-  const starting = startWorker();
-  const running = starting.catch(() => undefined);
+  const running = startWorker().catch(() => undefined);
   return {
     async read(photoUri) {
-      const [worker, page] = await Promise.all([starting, cleanPhoto(photoUri)]);
+      const [worker, page] = await Promise.all([running, cleanPhoto(photoUri)]);
+      if (!worker) throw new ScannerNotLoaded();
       const { data } = await worker.recognize(page, {}, { text: false, blocks: true });
       const lines = (data.blocks ?? []).flatMap(({ paragraphs }) => paragraphs).flatMap((paragraph) => paragraph.lines);
       return lines.flatMap(({ words }) => words.filter(isClear).map(seen));
