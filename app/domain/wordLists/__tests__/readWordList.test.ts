@@ -10,9 +10,10 @@ import {
   splittable,
   withText,
 } from '..';
+import { LOOK_ALIKES } from './lookAlikes';
 import { CLEAN_LISTS, MESSAGES, ODD_ONES, SHEETS, TABLES } from './samples';
 
-const SAMPLES = [...MESSAGES, ...TABLES, ...SHEETS, ...ODD_ONES];
+const SAMPLES = [...MESSAGES, ...TABLES, ...SHEETS, ...ODD_ONES, ...LOOK_ALIKES];
 const SEEDED = { seed: 7, numRuns: 200 };
 const sampleLines = SAMPLES.flatMap(([, text]) => text.split('\n'));
 const jumble = fc.array(fc.oneof(fc.constantFrom(...sampleLines), fc.string()), { maxLength: 12 });

@@ -1,6 +1,7 @@
 // Settles the pieces in doubt. "thank you" among other words is a word; "Thank you!" under a message is not.
+import { isSoundName } from './headings';
 import type { Piece } from './pieces';
-import { odditiesOf, startsWithCapital, type Oddities, type Style } from './style';
+import { hasName, odditiesOf, startsWithCapital, type Oddities, type Style } from './style';
 import { endsSentence, lengthInWords } from './vocabulary';
 
 export interface Scene {
@@ -27,7 +28,6 @@ const isAlone = ({ peer }: Place): boolean => !peer(-1) && !peer(1);
 const isAmidList = ({ peer }: Place): boolean => !!peer(-1) && !!peer(1) && (isWords(peer(-1)) || isWords(peer(1)));
 const followsOwnHeading = ({ near, piece }: Place): boolean =>
   near(-1)?.kind === 'heading' && near(-1)?.line === piece.line;
-const hasName = (piece?: Piece): boolean => /\s\p{Lu}\p{Ll}/u.test(piece?.text ?? '');
 
 /** One oddity may be a slip of the keyboard. Two make a greeting. */
 function courtesyBelongs(place: Place): boolean {
@@ -75,12 +75,21 @@ function sentenceBelongs(place: Place): boolean {
   );
 }
 
-function labelBelongs({ scene, piece, odd, near, peer }: Place): boolean {
+/** A list practises one sound, so "Word" above "wolf, web" or "bird, third" is on it, capitalised by the keyboard. */
+function sharesSoundWithList({ scene, piece }: Place): boolean {
+  if (piece !== scene.pieces[0]) return false;
+  const words = scene.pieces.flatMap((each) => each.words);
+  return [0, -1].some((end) => new Set(words.map((word) => word.at(end)?.toLowerCase())).size === 1);
+}
+
+function labelBelongs(place: Place): boolean {
+  const { scene, piece, odd, near, peer } = place;
   if (piece.line.marked) return true;
   if (scene.style.marked) return false;
   const before = near(-1);
   if (before?.kind === 'heading' && /^(?:initia|media)/i.test(before.text)) return false;
   if (!odd.capital) return true;
+  if (!scene.wrapped && !odd.shape && sharesSoundWithList(place)) return true;
   const headsColumn = !before && /^wo+rd$/i.test(piece.text) && isWords(peer(1));
   const headsSection =
     !peer(-1) &&
@@ -89,9 +98,23 @@ function labelBelongs({ scene, piece, odd, near, peer }: Place): boolean {
   return !(scene.wrapped || odd.shape || headsColumn || headsSection || (!peer(-1) && !!before && isWords(peer(1))));
 }
 
+/** "SP" above "spoon", or "Target: sh". In a bare list, "sh" is a word like any other. */
+function namesSoundOfList(place: Place): boolean {
+  const { scene, piece, odd, near } = place;
+  if (!piece.words.every(isSoundName)) return false;
+  const below = (near(1)?.words ?? [])
+    .filter((word) => !isSoundName(word))
+    .join()
+    .toLowerCase();
+  const headsWords = piece.words.some((sound) => below.includes(sound.toLowerCase()));
+  const isField = followsOwnHeading(place) && piece.words.length === 1;
+  return isField || (headsWords && (scene.wrapped || odd.capital || /[-\t]/.test(piece.text)));
+}
+
 /** A title or a name passes for a word by itself: it is one capitalised entry, written unlike the list. */
 function wordsBelong(place: Place): boolean {
   const { scene, piece, odd, near, peer } = place;
+  if (namesSoundOfList(place)) return false;
   if (piece.line.marked || followsOwnHeading(place)) return true;
   const before = near(-1);
   const endsWrappedSentence =
@@ -109,7 +132,7 @@ function wordsBelong(place: Place): boolean {
     return !(odd.capital && isAlone(place) && !!near(1) && near(1)?.line.block === near(2)?.line.block);
   if (odd.shape) return false;
   const standsByList = isWords(peer(-1)) || (isWords(peer(1)) && !startsWithCapital(peer(1)!));
-  if (odd.capital) return standsByList && !(odd.end && scene.message);
+  if (odd.capital) return standsByList && !(odd.end && (scene.message || piece.text.includes(' ')));
   return !(scene.message && isAlone(place) && !near(1) && near(-1)?.kind !== 'words' && near(-1)?.kind !== 'heading');
 }
 

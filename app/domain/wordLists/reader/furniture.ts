@@ -34,7 +34,7 @@ const FIELD = startingWith(`
   opmerking(?:en)?|let op|instructies?|uitleg|doel|next (?:appointment|session)|volgende afspraak
 `);
 
-const FORM_ROW_OR_FILE_MARK = /^(?:Name|Naam|Therapist|Logopediste?)\t\p{Lu}[^\t]*$|^sep=.?$|^```/u;
+const FORM_ROW_OR_FILE_MARK = /^(?:Name|Naam|Therapist|Logopediste?)\t\p{Lu}[^\t]*$|^sep=.?$|^```\w*$/u;
 
 export const hasAddressOrDate = (text: string): boolean => ADDRESSES_AND_DATES.test(text);
 

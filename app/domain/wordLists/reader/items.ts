@@ -14,9 +14,12 @@ const NOTE =
 const BRACKETED_LIST = /^[[({]([^[\](){},]+,[^[\](){},]+,[^[\](){}]+)[\])}]$/;
 /** The target sound picked out inside its word: "(k)at". */
 const MARKED_SOUND = /[([](\p{L}{1,3})[)\]](?=\p{L})/gu;
-const SEPARATOR = /[,;\t|、，；،•·●▪☐□]| {2}|_{3}|\.{4}|\p{Extended_Pictographic}/u;
-const PAIR = /(?<=\S) (?:-+|vs?\.?|versus|tegenover|[=~+]) (?=\S)|[–—/\\→↔⇒⇔⟶←]|<?[-=]{1,2}>| [<>] /i;
-const AND = / (?:and|en|&|or) /i;
+/** At the end it is only told from a note by the stump that it leaves: "ba(k)", but "keys(z)" and "shoe(s)". */
+const MARKED_LAST_SOUND =
+  /\b([b-df-hj-np-tv-z]{1,3}(?:[aeiou]|aa|oo|ui|ij|(?:ee|oe|ie)(?!\([sz])))\(([b-df-hj-np-tv-z]{1,2})\)/gi;
+const SEPARATOR = /[,;\t|、，；،؛•·●▪☐□]|["”’'] ["“‘](?![st] )| {2}|_{3}|\.{4}|\p{Extended_Pictographic}/u;
+const PAIR = /(?<=\S) (?:-+|vs?\.?|versus|tegenover|[=~+*]) (?=\S)|[–—/\\→↔⇒⇔⟶←]|<?[-=]{1,2}>| [<>] /i;
+const AND = /(?:^| )(?:and|en|&|or)(?: (?:also|finally|lastly|ook|nog|tot slot|als laatste)(?= ))?(?: |$)/i;
 const TRANSCRIPTION = /[ˈˌːəɪʊʃʒθðŋɑɒɔɛɜʌɹɡɣʏ]/;
 
 /** Said as one thing, so never cut at their "and". */
@@ -40,13 +43,20 @@ export function bare(text: string): string {
 }
 
 function cutAtLastAnd(cells: string[]): string[] {
-  const [last = '', earlier] = [cells.at(-1)?.trim(), cells.slice(0, -1)];
+  const [last = '', earlier] = [
+    cells
+      .at(-1)
+      ?.trim()
+      .replace(/^["”’'] /, ''),
+    cells.slice(0, -1),
+  ];
   if (/^(?:etc|enz)\.?$/i.test(last)) return earlier;
-  const afterComma = /^(?:and|en|&|or) (.+)/i.exec(last)?.[1];
-  if (afterComma) return [...earlier, afterComma];
-  const sides = `${last} `.split(AND);
+  if (last.search(AND) === 0) return [...earlier, last.replace(AND, '') || last];
+  const sides = last.split(AND);
   const isFixed = FIXED_PAIRS.has(sides.map(bare).join('+').toLowerCase());
-  return sides.length !== 2 || isFixed || earlier.some((cell) => AND.test(cell)) ? cells : [...earlier, ...sides];
+  return sides.length !== 2 || isFixed || earlier.some((cell) => cell.trim().search(AND) > 0)
+    ? cells
+    : [...earlier, ...sides];
 }
 
 export function itemsOf(text: string): Items {
@@ -55,6 +65,9 @@ export function itemsOf(text: string): Items {
   const noted = text
     .replace(BRACKETED_LIST, '$1')
     .replace(MARKED_SOUND, '$1')
+    .replace(MARKED_LAST_SOUND, (all, stump: string, sound: string) =>
+      stump.length > 2 && stump.includes(sound) ? all : stump + sound,
+    )
     .replace(NOTE, (note) => {
       if (hasLetter(note)) notes.push(note);
       return '\0';
@@ -63,7 +76,7 @@ export function itemsOf(text: string): Items {
     .replace(/ ?\0/g, '')
     .split(SEPARATOR)
     .filter((cell) => cell.trim());
-  const isSeries = cells.length > 1 && /, /.test(noted);
+  const isSeries = cells.length > 1 && /[,;]/.test(noted);
   for (const cell of isSeries ? cutAtLastAnd(cells) : cells) {
     const trimmed = cell.trim();
     if (isOnePlainWord(trimmed)) {

@@ -1,11 +1,10 @@
 // Cuts a line into its sentences, headings and runs of words.
 import { isFurniture } from './furniture';
-import { isHeading, isTerm, mayBeLabel } from './headings';
-import { bare } from './items';
+import { isHeading, isSoundName, isTerm, mayBeLabel } from './headings';
 import { aside, judge, type Part } from './parts';
 import { isTick, type Row } from './tables';
 import { courtesyOf, sentenceLikeness } from './talk';
-import { hasLetter, isOnePlainWord } from './vocabulary';
+import { hasLetter, isOnePlainWord, tokensOf } from './vocabulary';
 
 export interface Piece extends Part {
   line: Row;
@@ -14,14 +13,20 @@ export interface Piece extends Part {
 const SENTENCE_END = /(?<=[.!?]) (?<!\b(?:mr|mrs|ms|dr|st|vs|bijv|evt|etc|nr|mw|dhr|gr|vr|[a-z])\. )(?![^()]{0,60}\))/i;
 /** Not the colon of a time, an address, a smiley or a note in brackets. */
 const COLON = /[:：](?![\d/)])(?![^()]{0,60}\))/;
-const DASH_AFTER_HEAD = /^([^,;]{1,80}?) [-–—=] (.+)$/;
+const HEAD_AND_TAIL = /^([^,;]{1,80}?) (?:[-–—=] |(?=["“]))(.+)$/;
+const HEAD_RUN_ON = /^([^,;]{0,80}(?:\d|\S\/)) ((?:[^,;\s]+(?: [^,;\s]+)?[,;] ){2}.+|[^,;\s]+, .+ (?:and|en) .+)$/;
+const PAIR_WITH_COLON = /^\p{Ll}+ : \p{Ll}+$/u;
 const LAST_CELL = /(?:[,;|\t]| {2})[^,;|\t]{1,40}$/;
 
-/** "Initial - cat, key" */
-function partsAroundDash(text: string): Part[] {
-  const [, head = '', tail = ''] = DASH_AFTER_HEAD.exec(text) ?? [];
-  const heads = isHeading(head) || mayBeLabel(bare(head).toLowerCase()) || sentenceLikeness(head) === 'sure';
-  return heads && /[,;]/.test(tail) ? [aside('heading', head), ...judge(tail)] : judge(text);
+/** A heading with no colon: `Initial - cat, key`, `s - sun`, `L blends "blue, flag"`, `Week 5 cat, key, cow`. */
+function partsWithoutColon(text: string): Part[] {
+  const [, head, tail = ''] = HEAD_AND_TAIL.exec(text) ?? HEAD_RUN_ON.exec(text) ?? [];
+  if (head === undefined) return judge(text);
+  // More dashes make pairs: "start - tart, stop - top".
+  const labels = tokensOf(head).some(mayBeLabel) && !/ [-–—] /.test(tail);
+  const heads = labels || isHeading(head) || sentenceLikeness(head) === 'sure';
+  const namesSound = isSoundName(head) && !isSoundName(tail);
+  return namesSound || (heads && /[,;]/.test(tail)) ? [aside('heading', head), ...judge(tail)] : judge(text);
 }
 
 /** Between two colons stand the words of one heading and then the next heading: "start: cat, key; end: duck". */
@@ -38,8 +43,10 @@ function partsBetweenColons(segment: string): Part[] {
 function sentenceParts(sentence: string): Part[] {
   const [head = '', ...rest] = sentence.split(COLON).map((segment) => segment.trim());
   const tail = rest.pop();
-  if (tail === undefined) return partsAroundDash(head);
+  if (tail === undefined) return partsWithoutColon(head);
   if (isFurniture(sentence)) return [aside('furniture', sentence)];
+  if (PAIR_WITH_COLON.test(sentence) && !mayBeLabel(head) && !isTerm(head))
+    return partsWithoutColon(sentence.replace(':', '-'));
   return [aside('heading', `${head}:`), ...rest.flatMap(partsBetweenColons), ...judge(tail)];
 }
 

@@ -11,6 +11,8 @@ export interface Style {
 
 export const startsWithCapital = (piece: Piece): boolean => isCapitalised(piece.words[0] ?? '');
 
+export const hasName = (piece?: Piece): boolean => /\s\p{Lu}\p{Ll}/u.test(piece?.text ?? '');
+
 /** How most of the words are written. */
 export function styleOf(pieces: Piece[]): Style {
   const mostly = (has: (piece: Piece) => boolean): boolean =>

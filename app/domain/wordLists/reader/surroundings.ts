@@ -2,17 +2,23 @@
 import { belongs, type Scene } from './doubts';
 import { opensEarlierMessage } from './furniture';
 import type { Piece } from './pieces';
-import { startsWithCapital, styleOf } from './style';
+import { hasName, startsWithCapital, styleOf } from './style';
 import { lengthInWords } from './vocabulary';
 
 const wordCount = (pieces: Piece[]): number => pieces.reduce((sum, { words }) => sum + words.length, 0);
 
+/** "Hello," or "Hi Sam", unless the next line is written the same way. */
+function opensWithGreeting([first, next]: Piece[]): boolean {
+  if (first?.kind !== 'courtesy' || !next) return false;
+  if (/^\p{Lu}\p{L}+[,!]$/u.test(first.text))
+    return next.text.at(-1) !== first.text.at(-1) && (first.text.endsWith(',') || next.text.includes(' '));
+  return hasName(first) && startsWithCapital(first) && !startsWithCapital(next);
+}
+
 function sceneOf(pieces: Piece[]): Scene {
   const sure = pieces.filter(({ kind }) => kind === 'words');
-  const isGreeted =
-    pieces[0]?.kind === 'courtesy' && /^\p{Lu}\p{L}+,$/u.test(pieces[0].text) && !pieces[1]?.text.endsWith(',');
   const message =
-    isGreeted ||
+    opensWithGreeting(pieces) ||
     pieces.some(
       ({ kind, text, line }) =>
         kind === 'talk' ||
@@ -48,8 +54,10 @@ function listedIn(pieces: Piece[]): Piece[] {
 function messagesOf(pieces: Piece[]): Piece[][] {
   const messages: Piece[][] = [[]];
   pieces.forEach((piece, at) => {
+    // One ">" by itself is a bullet.
+    const opensQuote = piece.line.quoted && pieces[at - 1]?.line.quoted === false && pieces[at + 1]?.line.quoted;
     if (piece.kind === 'furniture' && opensEarlierMessage(piece.text)) messages.push([]);
-    else if (piece.line.quoted && pieces[at - 1]?.line.quoted === false && messages.length === 1) messages.push([]);
+    else if (opensQuote && messages.length === 1) messages.push([]);
     // An answer under the quotation is part of the newest message.
     const isAnswer = !piece.line.quoted && !!messages.at(-1)?.at(-1)?.line.quoted;
     messages[isAnswer ? 0 : messages.length - 1]?.push(piece);

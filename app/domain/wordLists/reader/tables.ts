@@ -51,13 +51,16 @@ interface Table {
 
 function tableHeadedBy(line: Line, next: Line | undefined): Table | undefined {
   const separator = separatorOf(line.text.trim());
-  if (!separator || !next || line.exact || line.text.includes(':')) return undefined;
+  if (!separator || !next || line.exact || /:|!/.test(line.text)) return undefined;
   const names = cellsOf(line.text, separator);
   if (names.some((name) => /^"?\d+"?$/.test(name.trim())) && !/wo+rd/i.test(line.text)) return undefined;
   const columns = names.map(columnOf);
   const named = columns.filter((_, index) => tokensOf(names[index] ?? '').length > 0);
   const known = named.filter((column) => column !== 'unknown').length;
-  const isHeader = named.includes('words') && known >= 0.6 * named.length && next.text.includes(separator);
+  // A header that is only a guess would hide whole columns, so the row under it must fit.
+  const below = cellsOf(next.text, separator).length;
+  const fits = below > 1 && (below <= names.length || !line.text.includes(', '));
+  const isHeader = named.includes('words') && known >= 0.6 * named.length && fits;
   const isGrid = separator !== ',' && named.length > 4 && known === named.length && !next.text.includes(',');
   if (isGrid && !named.includes('words')) return { separator, columns: ['words', ...columns.slice(1)] };
   return line.title || isHeader || isGrid ? { separator, columns } : undefined;

@@ -7,13 +7,13 @@ const GREETING = startingWith(`
 `);
 const FORMAL_SIGN_OFF = startingWith(`
   (?:(?:with )?(?:kind|kindest|best|warm|warmest) )?regards|(?:best|warm) wishes|all the best|many thanks
-  (?:yours )?(?:sincerely|faithfully)|warmly|(?:met )?(?:vriendelijke|hartelijke|lieve|warme) groet(?:en|jes)?
+  (?:yours )?(?:sincerely|faithfully)|yours(?=,$)|warmly|(?:met )?(?:vriendelijke|hartelijke|lieve|warme) groet(?:en|jes)?
   groet(?:en|jes)|mvg|vr\\.? ?gr|grt?z?j?s?|alvast bedankt|hoogachtend
 `);
 const SIGN_OFF = startingWith(`
   thanks(?: again| a lot| so much)?|thank you(?: so much| very much)?|thx|cheers|best|love|bye|take care|good luck
-  have fun|enjoy|see you(?: soon| later| then| tomorrow)?|(?:speak|talk) soon|happy listening|x{1,3}|xoxo
-  (?:veel )?(?:succes|plezier|luisterplezier)(?: ermee)?|bedankt|dank ?(?:je|u)(?: ?wel)?|doei|liefs|groet
+  have fun|enjoy|see you(?: soon| later| then| tomorrow)?|(?:speak|talk) soon|happy listening|bw|rgds|x{1,3}|xoxo
+  (?:veel )?(?:succes|plezier|luisterplezier)(?: ermee)?|bedankt|dank ?(?:je|u)(?: ?wel)?|doei|liefs|groet|dikke (?:kus|knuffel)
   tot (?:dan|snel|ziens|morgen|straks|\\w+dag)|fijne? (?:dag|week|weekend|avond)
 `);
 const REPLY = startingWith(`
@@ -27,7 +27,7 @@ const TO_THE_PARENT = startingWith(`
   (?:it was )?(?:lovely|great|nice|good) to (?:see|meet)|as (?:discussed|promised|agreed)|here (?:are|is) (?:the|this|your)
   thanks for|thank you for|see you (?:on|next|at|in|\\w+day)|have a (?:good|great|lovely|nice)|don['’]t forget|p\\.?s
   laat (?:het |maar |even )+weten|zoals (?:besproken|afgesproken|beloofd)|hierbij|bij vragen|als je vragen|bedankt voor
-  tot volgende|veel succes \\w+
+  keep up the|tot volgende|veel succes \\w+
 `);
 
 /** What a sentence about the homework mentions, and a child's phrase does not. */

@@ -17,7 +17,7 @@ export const hasLetter = (text: string): boolean => /\p{L}/u.test(text);
 /** "I" is always a capital, so it says nothing about how a line was written. */
 export const isCapitalised = (text: string): boolean => text[0] !== text[0]?.toLowerCase() && !/^I[ '’]/.test(text);
 
-export const isOnePlainWord = (text: string): boolean => /^[A-Za-z]+$/.test(text);
+export const isOnePlainWord = (text: string): boolean => /^[A-Za-zà-åç-ïñ-öù-ü]+$/.test(text);
 
 export const lengthInWords = (text: string): number => text.split(' ').length;
 
