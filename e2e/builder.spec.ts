@@ -54,7 +54,7 @@ test('by sound: from sign-in to a published list of 12 recorded words in five ta
   await countTaps(page);
   await press(page, 'New list');
   await look(page, 'builder-sounds');
-  await press(page, /^k: .*14 recorded/);
+  await press(page, /^k: .*14\srecorded/);
   await look(page, 'builder-tick');
   await press(page, 'Pick for me');
   await expect(text(page, /^12 words$/)).toBeVisible();
@@ -118,6 +118,8 @@ test('by typing: from sign-in to a published list, offline half-way and through 
 test('both ways edit one draft, a tick moves no row, and a removal can be undone', async ({ device, server }) => {
   const { page, therapist } = await openBuilder({ device, server });
   await press(page, /^k: /);
+  await expect(tick(page, 'cow')).toBeVisible();
+  await expect(page.getByTestId('tap-shield')).toHaveCount(0);
   const before = await tick(page, 'cow').boundingBox();
   await tick(page, 'cow').click();
   await tick(page, 'key').click();

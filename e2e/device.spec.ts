@@ -34,6 +34,7 @@ test('a corrupt record is kept aside and named, and everything else opens', asyn
   const page = await device();
   const start = family({ words: ['cat'] }, { name: 'Noah', words: ['sun'] });
   await seed(page, start);
+  await expect(button(page, 'Start listening')).toHaveCount(2);
   await page.evaluate((id) => (localStorage[`stl/list/${id}`] = '{"v":1,"da'), start.lists[0].id);
   await page.reload();
   await expect(text(page, '1 saved item could not be read and was kept aside.')).toBeVisible();

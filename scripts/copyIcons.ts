@@ -12,11 +12,9 @@ const FLUENT_NAMES = {
   delete: 'delete',
   devices: 'phone-tablet',
   done: 'checkmark-circle',
-  download: 'arrow-download',
   duplicate: 'copy',
   edit: 'edit',
   filter: 'options',
-  fold: 'chevron-up',
   forward: 'chevron-right',
   headphones: 'headphones',
   info: 'info',
@@ -44,7 +42,6 @@ const FLUENT_NAMES = {
   tick: 'checkmark',
   unfold: 'chevron-down',
   unlink: 'link-dismiss',
-  volume: 'speaker-2',
   warning: 'warning',
 };
 

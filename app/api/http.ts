@@ -42,7 +42,9 @@ function refusalIn(data: unknown): ErrorBody | undefined {
 }
 
 async function exchange(config: AxiosRequestConfig, call: Call): Promise<{ status: number; data: unknown }> {
-  const { token, body, query, contentType = 'application/json' } = call;
+  // Axios drops the type of a write with no body, and a phone may then add one that the server refuses.
+  const empty = config.method === 'POST' || config.method === 'PUT' ? {} : undefined;
+  const { token, body = empty, query, contentType = 'application/json' } = call;
   const headers = { Authorization: token && `Bearer ${token}`, 'Content-Type': contentType };
   const { status, data } = await client
     .request<unknown>({ ...config, baseURL: serverAddress(), headers, data: body, params: query })

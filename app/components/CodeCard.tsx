@@ -10,12 +10,12 @@ const { ground, text } = schemes.light;
 export function CodeCard({ purpose, code, note }: { purpose: CodePurpose; code: string; note: string }): ReactElement {
   return (
     <Card style={styles.card}>
-      <View accessible role="img" aria-label="QR code" style={styles.quietZone}>
-        <QRCode value={writeQrPayload(purpose, code)} size={184} color={text.main} backgroundColor={ground.card} />
-      </View>
       <Text kind="title" selectable testID="code" style={styles.code}>
         {code}
       </Text>
+      <View accessible role="img" aria-label="QR code" style={styles.quietZone}>
+        <QRCode value={writeQrPayload(purpose, code)} size={184} color={text.main} backgroundColor={ground.card} />
+      </View>
       <Text kind="small" tone="quiet" centred>
         {note}
       </Text>
@@ -24,7 +24,7 @@ export function CodeCard({ purpose, code, note }: { purpose: CodePurpose; code: 
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', paddingVertical: gap.xl },
+  card: { alignItems: 'center' },
   quietZone: { padding: gap.xl, borderRadius: corner.field, backgroundColor: ground.card },
   code: { letterSpacing: gap.xs },
 });

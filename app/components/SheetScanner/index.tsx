@@ -39,7 +39,6 @@ export function SheetScanner({ onRead, onClose }: Props): ReactElement {
   }
 
   const { choosePhoto } = camera;
-  // One Sheet throughout, since iOS cannot open a modal while another closes.
   return (
     <CameraSheet
       title="Scan sheet"

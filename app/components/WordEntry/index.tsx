@@ -68,10 +68,10 @@ export function WordEntry({ value, onChange, error, children }: Props): ReactEle
       {scanning && (
         <SheetScanner
           onClose={() => setScanning(false)}
-          onRead={(text) => {
+          onRead={(text, cause) => {
             setScanning(false);
             if (text) add(text);
-            else setNotice('No words found, type them instead');
+            else setNotice(['No words found, type them instead', cause].filter(Boolean).join('. '));
           }}
         />
       )}

@@ -44,7 +44,7 @@ export function BuilderFooter({ draft: { list, words, settings, child, limit }, 
         <View style={styles.summary}>
           <Text kind="row">{count(words.length, 'word')}</Text>
           <Text kind="small" tone="quiet">
-            {unrecorded.length > 0 || length.cutShort ? 'about ' : ''}
+            {unrecorded.length > 0 || length.cutShort ? '~' : ''}
             {describeDuration(length.ms / 1000)}
           </Text>
         </View>
@@ -72,6 +72,6 @@ export function BuilderFooter({ draft: { list, words, settings, child, limit }, 
 }
 
 const styles = StyleSheet.create({
-  summary: { flexGrow: 1, flexBasis: 80 },
+  summary: { flexGrow: 1 },
   next: { flexGrow: 1, paddingHorizontal: gap.lg },
 });

@@ -36,7 +36,9 @@ export function SoundPicker({ frame, draft, current, onDone }: Props): ReactElem
   }
 
   const rows = groupedRows(groups, (info) => {
-    const detail = [info.examples.join(', '), `${recorded.get(info.sound) ?? 0} recorded`].filter(Boolean).join(' · ');
+    const detail = [info.examples.join(', '), `${recorded.get(info.sound) ?? 0}\u00A0recorded`]
+      .filter(Boolean)
+      .join(' · ');
     return (
       <Row
         dense

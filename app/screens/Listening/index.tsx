@@ -74,7 +74,7 @@ export function ListeningScreen({ navigation }: ParentScreenProps<'Listening'>):
   const logged = outcome?.failure?.message ?? (outcome?.entry && 'Saved in the log.');
   const resting = over && !held;
   const size = Math.min(width * 0.78, height * 0.4, LARGEST_MOUSE);
-  const paddingTop = Math.max(insets.top, Math.min(height - size - ROOM_BELOW, (height - size) * 0.44));
+  const roomAbove = Math.max(insets.top, Math.min(height - size - ROOM_BELOW, (height - size) * 0.44));
   return (
     <SchemeContext value="dark">
       <StatusBar hidden />
@@ -82,7 +82,8 @@ export function ListeningScreen({ navigation }: ParentScreenProps<'Listening'>):
         <Text level={1} kind="caption" style={styles.unseen}>
           Listening session
         </Text>
-        <ScrollView bounces={false} contentContainerStyle={[styles.scene, { paddingTop }]}>
+        <ScrollView bounces={false} contentContainerStyle={styles.scene}>
+          <View style={{ flexGrow: 1, minHeight: insets.top, maxHeight: roomAbove }} />
           <BreathingMouse size={size} resting={over} />
           <View role="status" style={styles.below}>
             {!!headline && (
