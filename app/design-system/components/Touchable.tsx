@@ -14,7 +14,7 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 
 const styles = StyleSheet.create({
   eased: { transitionProperty: 'transform', transitionDuration: `${timing.pressMs}ms` } as ViewStyle,
-  resting: { transform: [{ scale: 1 }] },
+  resting: { transform: [{ scale: 1 }], userSelect: 'none' },
   pressed: { transform: [{ scale: 0.97 }], opacity: 0.85 },
   disabled: { opacity: 0.45 },
 });
