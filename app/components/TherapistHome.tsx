@@ -4,6 +4,7 @@ import { Banner, Button, EmptyState, IconButton, messageOf, ScreenFrame, Spinner
 import type { ShelfName } from '@/domain/therapist/writes';
 import type { TherapistNavigation } from '@/navigators/stacks/TherapistStack/types';
 import { useSessionExpired, useShelfLoaded, useShelfQuery } from '@/stores/therapist';
+import { KeptAsideNotice } from './KeptAsideNotice';
 import { TherapistStatus } from './TherapistStatus';
 
 function FirstLoad({ shelf }: { shelf: ShelfName }): ReactElement | null {
@@ -42,6 +43,7 @@ export function TherapistHome<Item>({ title, shelf, list, search, empty, add, ch
       actions={<IconButton icon="settings" label="Settings" onPress={() => navigation.navigate('Settings')} />}
       footer={<Button icon="add" {...add} />}
     >
+      <KeptAsideNotice />
       <TherapistStatus />
       {search && <TextField search {...search} />}
       {!loaded && <FirstLoad shelf={shelf} />}

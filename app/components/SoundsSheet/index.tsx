@@ -8,7 +8,8 @@ import { pronounce, transcribe } from '@/domain/sounds';
 import { saveSounds, useWordBank } from '@/stores/therapist';
 import { PhoneEditor } from './PhoneEditor';
 
-const SOURCES: Record<SoundsFrom, string> = {
+const SOURCES: Record<SoundsFrom | 'unsaved', string> = {
+  unsaved: 'Changed. Save to keep it.',
   dictionary: 'Filled in for you.',
   guess: 'A guess from the spelling. Check it, then save.',
   therapist: 'Set by you.',
@@ -36,7 +37,7 @@ export function SoundsSheet({ text, language, onClose }: Props): ReactElement {
   const ways = [...new Map(offered.map((way) => [spell(way), way])).values()];
   const names = [...new Set([...ownSoundNames(bank), ...tags])].sort();
   const corrected = spell(phones) !== spell(word.phones);
-  const source = corrected ? 'therapist' : word.soundsFrom;
+  const source = corrected ? 'unsaved' : word.soundsFrom;
 
   async function save(): Promise<void> {
     // Saving a guess as it stands says that it is right.
@@ -76,7 +77,7 @@ export function SoundsSheet({ text, language, onClose }: Props): ReactElement {
     <Sheet title={`Sounds of “${word.text}”`} onClose={onClose} footer={<Button label="Save" onPress={save} />}>
       <Card>
         <Text kind="title">{phones.length ? transcribe(phones) : 'No sounds'}</Text>
-        <Text kind="small" tone={source === 'guess' ? 'accent' : 'quiet'}>
+        <Text kind="small" tone={source === 'guess' || corrected ? 'accent' : 'quiet'}>
           {phones.length ? SOURCES[source] : 'Add its sounds, or tag it with a sound of your own.'}
         </Text>
         <Button compact look="secondary" icon="edit" label="Correct the sounds" onPress={() => setStep('correcting')} />

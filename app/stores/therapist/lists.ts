@@ -5,6 +5,7 @@ import { postListCode } from '@/api/lists';
 import { remember } from '@/domain/builder/remember';
 import { dependingOn, type Write } from '@/domain/therapist/writes';
 import { newId } from '@/services/random';
+import { forgetBesideDraft, keptBesideDraft } from '@/stores/typedWords/therapistDrafts';
 import { callAs } from './account';
 import { afterSending } from './codes';
 import { change, useView } from './desk';
@@ -64,11 +65,13 @@ export const duplicateList = (list: Draft): Promise<string> =>
   draftFrom(list, [...list.title].slice(0, MAX_TITLE_LENGTH - COPY.length).join('') + COPY);
 
 /** Families who already have the list keep it. */
-export const deleteList = ({ id, title }: Pick<Draft, 'id' | 'title'>): Promise<void> =>
-  change(({ entries }) => ({
+export async function deleteList({ id, title }: Pick<Draft, 'id' | 'title'>): Promise<void> {
+  await change(({ entries }) => ({
     writes: [{ type: 'listGone', id, name: title }],
     drop: dependingOn(entries.values(), id),
   }));
+  if (await keptBesideDraft(id)) await forgetBesideDraft(id);
+}
 
 export const requestListCode = (id: string): Promise<ListCodeReply> =>
   afterSending(id, (desk) => callAs(desk, (token) => postListCode(token, id)));

@@ -4,6 +4,7 @@ import { deleteOwnAccount, postSignOut, verifySignInCode } from '@/api/auth';
 import { keystore } from '@/services/keystore';
 import { removeClips } from '@/stores/clips';
 import { createSlot } from '@/stores/records/slot';
+import { forgetBesideDrafts } from '@/stores/typedWords/therapistDrafts';
 import { callAs } from './account';
 import { pathsOnDevice } from './clipStore';
 import { createDesk, currentDesk, useDesk, type Desk } from './desk';
@@ -56,6 +57,7 @@ async function close(desk: Desk, { accountGone = false } = {}): Promise<void> {
     await removeShelves(desk);
     await desk.queue.remove([...desk.queue.use.getState().keys()]);
     await removeClips(pathsOnDevice(desk));
+    await forgetBesideDrafts(desk.id);
   });
 }
 
