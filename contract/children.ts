@@ -8,7 +8,7 @@ import { idSchema, timeSchema } from './ids';
 import { listeningSettingsSchema } from './listeningSettings';
 import { typedLine } from './text';
 
-export const MAX_LABEL_LENGTH = 20;
+const MAX_LABEL_LENGTH = 20;
 export const childLabelSchema = typedLine('label', MAX_LABEL_LENGTH);
 
 /** PUT /children/:id. It never touches the code, the links or the assigned lists. */

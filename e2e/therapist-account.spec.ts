@@ -57,7 +57,7 @@ test('an ended session and a sign-out both keep unsent work for that account alo
 
   const lift = server.interfere({ method: 'PUT', status: 500 });
   await addChild(page, 'J.B.');
-  await expect(text(page, 'Will sync when online')).toBeVisible();
+  await expect(page.getByRole('status').getByText('Will sync when online')).toBeVisible();
   await press(page, 'Settings');
   await look(page, 'therapist-settings');
   await press(page, /Sign out/);

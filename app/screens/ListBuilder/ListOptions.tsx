@@ -6,7 +6,6 @@ import { confirmListDeletion } from '@/components/listDeletion';
 import { Row, RowGroup, Sheet, showToast } from '@/design-system';
 import type { TherapistNavigation } from '@/navigators/stacks/TherapistStack/types';
 import { duplicateList, useTherapistList } from '@/stores/therapist';
-import { forgetBesideDraft } from '@/stores/typedWords/therapistDrafts';
 import { LanguageChoice } from './LanguageChoice';
 import type { DraftAtWork } from './useDraft';
 
@@ -25,9 +24,7 @@ export function ListOptions({ draft, onClose }: { draft: DraftAtWork; onClose: (
 
   async function remove(): Promise<void> {
     onClose();
-    if (!stored || !(await confirmListDeletion(stored))) return;
-    navigation.goBack();
-    await forgetBesideDraft(list.id);
+    if (stored && (await confirmListDeletion(stored))) navigation.goBack();
   }
 
   if (renaming) {

@@ -5,7 +5,7 @@ import { postListCode } from '@/api/lists';
 import { remember } from '@/domain/builder/remember';
 import { dependingOn, type Write } from '@/domain/therapist/writes';
 import { newId } from '@/services/random';
-import { forgetBesideDraft, keptBesideDraft } from '@/stores/typedWords/therapistDrafts';
+import { forgetBesideDraft } from '@/stores/typedWords/therapistDrafts';
 import { callAs } from './account';
 import { afterSending } from './codes';
 import { change, useView } from './desk';
@@ -44,14 +44,16 @@ function frozen({ words: library }: View, draft: Draft): PublishedList {
 }
 
 /** Publishes the list, unless it is published already, and sends it to these children. */
-export const publishList = (list: Draft, childIds: readonly string[] = []): Promise<void> =>
-  change((view) => {
+export async function publishList(list: Draft, childIds: readonly string[] = []): Promise<void> {
+  await change((view) => {
     const writes = childIds
       .filter((childId) => !view.children.get(childId)?.assignedListIds.includes(list.id))
       .map((childId): Write => ({ type: 'assignment', childId, listId: list.id }));
     const published = view.lists.get(list.id)?.status === 'published';
     return { writes: published ? writes : [{ type: 'list', list: frozen(view, list) }, ...writes] };
   });
+  await forgetBesideDraft(list.id);
+}
 
 /** Makes a draft with the same words and returns its id. This is also how a published list is edited. */
 export async function draftFrom(list: Draft, title = list.title): Promise<string> {
@@ -70,7 +72,7 @@ export async function deleteList({ id, title }: Pick<Draft, 'id' | 'title'>): Pr
     writes: [{ type: 'listGone', id, name: title }],
     drop: dependingOn(entries.values(), id),
   }));
-  if (await keptBesideDraft(id)) await forgetBesideDraft(id);
+  await forgetBesideDraft(id);
 }
 
 export const requestListCode = (id: string): Promise<ListCodeReply> =>

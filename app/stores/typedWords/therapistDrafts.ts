@@ -13,7 +13,9 @@ export async function keptBesideDraft(id: string): Promise<TypedWords | undefine
   return unsavedLists.get(id)?.typed;
 }
 
-export const forgetBesideDraft = (id: string): Promise<void> => unsavedLists.remove([id]);
+export async function forgetBesideDraft(id: string): Promise<void> {
+  if (await keptBesideDraft(id)) await unsavedLists.remove([id]);
+}
 
 export async function forgetBesideDrafts(accountId: string): Promise<void> {
   await unsavedLists.load();
