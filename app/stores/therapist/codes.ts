@@ -1,7 +1,7 @@
 import { hasCode } from '@/api/http';
 import { currentDesk, type Desk } from './desk';
 
-export const CODES_NEED_A_CONNECTION = 'Codes need a connection. Go online and try again.';
+const CODES_NEED_A_CONNECTION = 'Codes need a connection. Go online and try again.';
 
 /** The server makes codes, so it must have the child or list first. These calls are never queued. */
 export async function afterSending<Reply>(id: string, call: (desk: Desk) => Promise<Reply>): Promise<Reply> {
