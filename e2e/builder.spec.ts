@@ -131,6 +131,9 @@ test('both ways edit one draft, a tick moves no row, and a removal can be undone
   await expect(field(page, 'Words')).toHaveValue('cow\nkey\ncup\nKiki\n');
   await choose(page, 'Tick words');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveText([/^cow/, /^key/, /^cup/, /^Kiki.*Record.now/]);
+  await field(page, 'Search or add a word').fill('ca');
+  await expect(button(page, 'Add “ca”')).toBeVisible();
+  await field(page, 'Search or add a word').press('Enter');
   await field(page, 'Search or add a word').fill('kazoodle');
   await press(page, 'Add “kazoodle”');
   await expect(tick(page, 'kazoodle')).toContainText('a guess');

@@ -24,7 +24,7 @@ interface Props<Item> {
   /** Rows drawn only as they scroll into view, after the children. */
   list?: Pick<
     FlatListProps<Item>,
-    'data' | 'renderItem' | 'keyExtractor' | 'initialNumToRender' | 'ListFooterComponent'
+    'data' | 'renderItem' | 'keyExtractor' | 'initialNumToRender' | 'windowSize' | 'ListFooterComponent'
   >;
   children?: ReactNode;
 }
@@ -67,9 +67,9 @@ export function ScreenFrame<Item>(props: Props<Item>): ReactElement {
           <FlatList
             {...SCROLLING}
             initialNumToRender={10}
+            windowSize={2}
             {...list}
             maxToRenderPerBatch={6}
-            windowSize={2}
             ListHeaderComponent={<View style={styles.body}>{head}</View>}
             removeClippedSubviews={false}
             contentContainerStyle={[styles.column, styles.end]}

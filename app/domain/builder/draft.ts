@@ -77,14 +77,23 @@ export const swapWord = (workings: Workings, key: string, ...others: string[]): 
     textsOf(workings).flatMap((text) => (wordKey(text) === key ? others : text)),
   );
 
+const ownTexts = (workings: Workings): string[] =>
+  textsOf(workings).filter((text) => !workings.picked.includes(wordKey(text)));
+
 /** Fills the list up to twelve around the therapist's own words. A list that is that full already gets twelve more. */
 export function pickWords(workings: Workings, bank: WordBank, query: WordQuery, alreadyHad: string[]): Workings {
-  const keep = textsOf(workings).filter((text) => !workings.picked.includes(wordKey(text)));
+  const keep = ownTexts(workings);
   const wanted = keep.length < PICK_COUNT ? PICK_COUNT - keep.length : PICK_COUNT;
   const { words, offered } = pickForMe(bank, query, { offered: workings.offered, alreadyHad, keep, count: wanted });
   if (words.length === 0) throw new Error('No more words fit. Try another position, or fewer filters.');
   const next = withTexts(workings, [...keep, ...words.map(({ text }) => text)]);
   return { ...next, picked: words.map(({ key }) => key), offered };
+}
+
+/** Brings back the earlier pick, and leaves whatever the therapist has ticked or typed since. */
+export function undoPick(workings: Workings, before: Workings): Workings {
+  const earlier = textsOf(before).filter((text) => before.picked.includes(wordKey(text)));
+  return { ...withTexts(workings, [...ownTexts(workings), ...earlier]), picked: before.picked };
 }
 
 /** What the cap does to a session, or undefined when it does nothing. */

@@ -15,6 +15,9 @@ interface Props {
   onDone: () => void;
 }
 
+/** Every sound is drawn soon after the first few, so that a quick flick to the clusters finds no gap. */
+const SCREENS_DRAWN = 11;
+
 const OWN_SOUNDS_HINT = (
   <Text kind="small" tone="quiet">
     Working in another language? Type the list, open a word and tag it with a sound of your own. It then appears here.
@@ -56,7 +59,7 @@ export function SoundPicker({ frame, draft, current, onDone }: Props): ReactElem
       {...frame.props}
       intro="Choose a target sound."
       onBack={current ? onDone : undefined}
-      list={{ ...rows, ListFooterComponent: OWN_SOUNDS_HINT }}
+      list={{ ...rows, windowSize: SCREENS_DRAWN, ListFooterComponent: OWN_SOUNDS_HINT }}
     >
       {frame.top}
       <LanguageChoice draft={draft} />

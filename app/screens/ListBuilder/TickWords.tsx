@@ -4,7 +4,7 @@ import type { Target } from '@contract/sounds';
 import { groupedRows, type RowsGroup } from '@/components/groupedRows';
 import { Banner, Button, gap, ScreenFrame, showToast, TextField, timing, useGuardedPress, Wrap } from '@/design-system';
 import { explainFew, findWords, lookUpWord, type BankWord, type Filters, type WordQuery } from '@/domain/builder';
-import { addWords, pickWords, textsOf, type Workings } from '@/domain/builder/draft';
+import { addWords, pickWords, textsOf, undoPick, type Workings } from '@/domain/builder/draft';
 import { count } from '@/domain/plural';
 import { readWordList } from '@/domain/wordLists';
 import { countFilters, FiltersSheet } from './FiltersSheet';
@@ -86,7 +86,7 @@ export function TickWords({ frame, draft, actions, target, filters, onFilters, o
     apply((now) => pickWords({ ...now, chosen: target }, bank, { target, filters }, [...had]));
     setSearch('');
     pickedAt.current = Date.now();
-    const undo = (): void => apply((now) => ({ ...now, typed: before.typed, picked: before.picked }));
+    const undo = (): void => apply((now) => undoPick(now, before));
     if (before.picked.length > 0) showToast('Picked other words', { label: 'Undo', onPress: undo });
   }
 
@@ -146,8 +146,8 @@ export function TickWords({ frame, draft, actions, target, filters, onFilters, o
             label="Search or add a word"
             value={typedSearch}
             returnKeyType="done"
-            submitBehavior="submit"
-            onSubmitEditing={addSought}
+            // Half a word that still has matches is a search, and Done only puts the keyboard away.
+            onSubmitEditing={unlisted && found.length > 0 ? undefined : addSought}
             onChangeText={(text) => {
               setSearch(text);
               if (!text) setGathered(textsOf(workings));

@@ -10,6 +10,7 @@ import {
   swapWord,
   targetOf,
   textsOf,
+  undoPick,
   workingsOf,
 } from '../draft';
 import { lookUpWord, makeWordBank } from '../index';
@@ -32,6 +33,11 @@ describe('Pick for me', () => {
     const once = pick(empty);
     const [word] = textsOf(once);
     expect(textsOf(pick(addWords(swapWord(once, word), [word])))).toContain(word);
+  });
+
+  test('is undone without losing a word that was ticked since', () => {
+    const once = pick(empty);
+    expect(textsOf(undoPick(addWords(pick(once), ['koala']), once))).toEqual(['koala', ...textsOf(once)]);
   });
 
   test('never replaces the words of a draft that was opened again', () => {
