@@ -3,6 +3,7 @@ import { Button, Row, RowGroup, Sheet, showToast, Text, TextField } from '@/desi
 import { count } from '@/domain/plural';
 import { searchChildren } from '@/domain/therapist/search';
 import { nameAll } from '@/domain/therapist/wording';
+import { toggled } from '@/domain/toggled';
 import { useFewAtATime } from '@/hooks/useFewAtATime';
 import {
   addCaseloadChild,
@@ -63,8 +64,7 @@ export function SendSheet({ list, childId, onSent, onClose }: Props): ReactEleme
 
   if (adding) return <ChildLabelSheet onSave={add} onClose={() => setAdding(false)} />;
 
-  const toggle = (id: string): void =>
-    setTicked((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
+  const toggle = (id: string): void => setTicked((ids) => toggled(ids, id));
   const recipients = chosen.length === 1 ? chosen[0]?.label : count(chosen.length, 'child', 'children');
   return (
     <Sheet

@@ -5,6 +5,7 @@ import { LineSheet } from '@/components/LineSheet';
 import { Button, Card, Chip, Section, Sheet, Text, Wrap } from '@/design-system';
 import { lookUpWord, ownSoundNames } from '@/domain/builder';
 import { pronounce, transcribe } from '@/domain/sounds';
+import { toggled } from '@/domain/toggled';
 import { saveSounds, useWordBank } from '@/stores/therapist';
 import { PhoneEditor } from './PhoneEditor';
 
@@ -100,12 +101,7 @@ export function SoundsSheet({ text, language, onClose }: Props): ReactElement {
       <Section title="Your own sounds">
         <Wrap>
           {names.map((name) => (
-            <Chip
-              key={name}
-              label={name}
-              selected={tags.includes(name)}
-              onPress={() => setTags(tags.includes(name) ? tags.filter((tag) => tag !== name) : [...tags, name])}
-            />
+            <Chip key={name} label={name} selected={tags.includes(name)} onPress={() => setTags(toggled(tags, name))} />
           ))}
           <Chip label="Name a sound" icon="add" onPress={() => setStep('naming')} />
         </Wrap>

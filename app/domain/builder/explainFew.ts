@@ -1,3 +1,4 @@
+import { count as counted } from '@/domain/plural';
 import { transcribe } from '@/domain/sounds';
 import { findWords, NO_FILTERS } from './findWords';
 import type { Filters, WordQuery } from './findWords';
@@ -40,7 +41,7 @@ export function explainFew(bank: WordBank, { target, filters = NO_FILTERS, searc
     const count = findWords(bank, lifted).length;
     const hidden = count - left;
     return hidden > 0
-      ? { cause, lifted, count, message: `${subject(cause, query)} ${hidden} ${hidden === 1 ? 'word' : 'words'}.` }
+      ? { cause, lifted, count, message: `${subject(cause, query)} ${counted(hidden, 'word')}.` }
       : null;
   };
   const [worst] = FILTER_NAMES.filter((name) => String(filters[name]) !== String(NO_FILTERS[name]))

@@ -4,6 +4,7 @@ import { Button, Chip, RowGroup, Section, Segments, Sheet, SwitchRow, Text, Wrap
 import { explainFew, findWords, NO_FILTERS, type Filters, type WordBank } from '@/domain/builder';
 import { count } from '@/domain/plural';
 import { isClusterFamily, soundCatalogue, transcribe } from '@/domain/sounds';
+import { toggled } from '@/domain/toggled';
 
 const NEIGHBOURS = [
   { value: 'any', label: 'Either' },
@@ -15,9 +16,6 @@ const SYLLABLES = ['1', '2', '3 or more'];
 
 export const countFilters = ({ neighbours, syllables, recordedOnly, without }: Filters): number =>
   [neighbours !== 'any', syllables.length, recordedOnly, without.length].filter(Boolean).length;
-
-const toggled = <T,>(items: readonly T[], item: T): T[] =>
-  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
 
 interface Props {
   bank: WordBank;
